@@ -1,0 +1,50 @@
+import type { LatLon } from '@/lib/geo/types';
+import type { CameraTarget, MapOverlay, MapPress } from '@/lib/map/types';
+
+import { defineStore } from './defineStore';
+
+export type MapPressHandler = (press: MapPress) => void;
+
+interface MapState {
+  overlay: MapOverlay;
+  /** The marker that profile scrubbing and the flyover move. Separate, because it changes often. */
+  cursor: LatLon | null;
+  /** The latest camera request. Each request is a new object. */
+  cameraTarget: CameraTarget | null;
+  /** The height that the open sheet covers, or 0. */
+  sheetHeight: number;
+  /** The height that the top bar and its banners cover. */
+  topBarHeight: number;
+  /** True while the camera follows the location. A pan or another camera request ends it. */
+  isTrackingLocation: boolean;
+  /** Replaces the default handling of presses and long presses while a sheet picks points. */
+  pressHandler: MapPressHandler | null;
+  setOverlay(overlay: MapOverlay): void;
+  setCursor(cursor: LatLon | null): void;
+  moveCamera(target: CameraTarget): void;
+  setSheetHeight(height: number): void;
+  setTopBarHeight(height: number): void;
+  /** Centres the camera on `position` and keeps `isTrackingLocation` set. */
+  trackLocation(position: LatLon, zoom?: number): void;
+  stopTrackingLocation(): void;
+  setPressHandler(handler: MapPressHandler | null): void;
+}
+
+export const mapStore = defineStore<MapState>((set) => ({
+  overlay: {},
+  cursor: null,
+  cameraTarget: null,
+  sheetHeight: 0,
+  topBarHeight: 0,
+  isTrackingLocation: false,
+  pressHandler: null,
+  setOverlay: (overlay) => set({ overlay }),
+  setCursor: (cursor) => set({ cursor }),
+  moveCamera: (cameraTarget) => set({ cameraTarget, isTrackingLocation: false }),
+  setSheetHeight: (sheetHeight) => set({ sheetHeight }),
+  setTopBarHeight: (topBarHeight) => set({ topBarHeight }),
+  trackLocation: (center, zoom) =>
+    set({ cameraTarget: { type: 'center', center, zoom }, isTrackingLocation: true }),
+  stopTrackingLocation: () => set({ isTrackingLocation: false }),
+  setPressHandler: (pressHandler) => set({ pressHandler }),
+}));
