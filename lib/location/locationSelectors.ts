@@ -1,0 +1,25 @@
+import { isFarFromPark } from './getDistanceToParkM';
+import type { LocationFix, LocationSnapshot, LocationStatus } from './types';
+
+/** Returns true if the system lets the app read a position, precise or not. */
+export function selectCanLocate({ access }: LocationSnapshot): boolean {
+  if (!access?.isServiceEnabled) return false;
+  return access.permission === 'precise' || access.permission === 'approximate';
+}
+
+/** An approximate fix can be kilometres off, so no distance or time is computed from one. */
+export function selectPreciseFix({ access, fix }: LocationSnapshot): LocationFix | null {
+  return access?.permission === 'precise' ? fix : null;
+}
+
+/** Returns the first obstacle between the hiker and a current position in the park. */
+export function selectLocationStatus(snapshot: LocationSnapshot): LocationStatus {
+  const { access, fix } = snapshot;
+  if (access === null) return 'waiting';
+  // iOS reports every permission as denied while the service is off, so the service comes first.
+  if (!access.isServiceEnabled) return 'services_off';
+  if (access.permission !== 'precise') return access.permission;
+  if (fix === null) return snapshot.hasTimedOut ? 'timed_out' : 'waiting';
+  if (snapshot.isStale) return 'stale';
+  return isFarFromPark(fix) ? 'far' : 'ready';
+}

@@ -1,0 +1,63 @@
+import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
+import { selectLocationStatus } from '@/lib/location/locationSelectors';
+import type { LocationSnapshot } from '@/lib/location/types';
+
+import { defineStore } from './defineStore';
+import { locationStore } from './locationStore';
+import { mapStore } from './mapStore';
+
+/** Close enough to tell the paths at a junction apart. */
+const LOCATE_ZOOM = 15;
+
+interface LocateState {
+  /** True while the map explains why locate-me has no current position to show. */
+  isNoticeVisible: boolean;
+  /** True while locate-me waits for a fix to centre the camera on. */
+  isPending: boolean;
+  /** Centres the camera on the current or next fix, and tracks the fixes after it. */
+  locate(): void;
+  showNotice(): void;
+  dismissNotice(): void;
+}
+
+/** The locate-me button's state. It connects the location to the map's camera. */
+export const locateStore = defineStore<LocateState>((set, get, services) => {
+  const location = locationStore.getStore(services);
+  const map = mapStore.getStore(services);
+
+  function updateCamera({ fix }: LocationSnapshot): void {
+    if (fix === null || isFarFromPark(fix)) return;
+    if (get().isPending) {
+      set({ isPending: false });
+      map.getState().trackLocation(fix, LOCATE_ZOOM);
+    } else if (map.getState().isTrackingLocation) {
+      map.getState().trackLocation(fix);
+    }
+  }
+
+  location.subscribe((state, previousState) => {
+    if (state.fix !== previousState.fix) updateCamera(state);
+    if (get().isNoticeVisible && selectLocationStatus(state) === 'ready') {
+      set({ isNoticeVisible: false });
+    }
+  });
+
+  // A late fix must not move the camera away from what the hiker has opened meanwhile.
+  map.subscribe((state, previousState) => {
+    if (get().isPending && state.cameraTarget !== previousState.cameraTarget) {
+      set({ isPending: false });
+    }
+  });
+
+  return {
+    isNoticeVisible: false,
+    isPending: false,
+    locate() {
+      const state = location.getState();
+      set({ isPending: true, isNoticeVisible: selectLocationStatus(state) !== 'ready' });
+      updateCamera(state);
+    },
+    showNotice: () => set({ isNoticeVisible: true }),
+    dismissNotice: () => set({ isNoticeVisible: false, isPending: false }),
+  };
+});
