@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+
+import type {
+  NotificationPermission,
+  NotificationService,
+} from '@/lib/services/NotificationService';
+
+const CHANNEL_ID = 'reminders';
+
+function convertPermission({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  // On Android 13, `granted` ignores the app's notification switch; `status` does not.
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'requestable' : 'denied';
+}
+
+/** Creates or renames the Android channel. Does nothing on iOS. */
+async function registerChannel(name: string): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export function createNotificationService(): NotificationService {
+  // Without a handler, a notification that is due while the app is open is discarded.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission(channelName) {
+      // Android 13 shows its prompt only once the app has a channel.
+      await registerChannel(channelName);
+      return convertPermission(
+        await Notifications.requestPermissionsAsync({
+          ios: { allowAlert: true, allowSound: true },
+        }),
+      );
+    },
+
+    async scheduleNotification({ id, title, body, deliveryTime, channelName }) {
+      await registerChannel(channelName);
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: deliveryTime,
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+
+    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  };
+}
