@@ -1,0 +1,93 @@
+import type { Waypoint } from '@/lib/routing/types';
+
+/** The rows of the Measure sheet: at least two, and null where no point is chosen yet. */
+export type WaypointSlots = readonly (Waypoint | null)[];
+
+export const MIN_WAYPOINT_COUNT = 2;
+/** The labels run from A to T. */
+export const MAX_WAYPOINT_COUNT = 20;
+
+export function createSlots(waypoints: WaypointSlots = []): WaypointSlots {
+  const length = Math.max(waypoints.length, MIN_WAYPOINT_COUNT);
+  return Array.from({ length }, (_, index) => waypoints[index] ?? null);
+}
+
+export function getFilledWaypoints(slots: WaypointSlots): Waypoint[] {
+  return slots.filter((slot) => slot !== null);
+}
+
+export function getWaypointLabel(index: number): string {
+  return String.fromCharCode('A'.charCodeAt(0) + index);
+}
+
+/** True if there are more than two waypoints, or a shaped leg, and the last is at the first. */
+export function isClosedRoute(slots: WaypointSlots): boolean {
+  const first = slots[0];
+  const last = slots[slots.length - 1];
+  if (first === null || last === null) return false;
+  const hasExtent = slots.length > MIN_WAYPOINT_COUNT || last.shapingPoints !== undefined;
+  return hasExtent && first.lat === last.lat && first.lon === last.lon;
+}
+
+function removeShapingPoints({ lat, lon, name }: Waypoint): Waypoint {
+  return { lat, lon, name };
+}
+
+/** Shaping points belong to a leg, so they are removed from each leg that `nextSlots` changed. */
+function resetChangedLegs(previousSlots: WaypointSlots, nextSlots: WaypointSlots): WaypointSlots {
+  return nextSlots.map((slot, index) => {
+    if (slot?.shapingPoints === undefined) return slot;
+    const isSameLeg = previousSlots[previousSlots.indexOf(slot) - 1] === nextSlots[index - 1];
+    return isSameLeg ? slot : removeShapingPoints(slot);
+  });
+}
+
+/** Sets the slot at `index`. An `index` of `slots.length` appends one, up to the maximum. */
+export function setSlot(slots: WaypointSlots, index: number, slot: Waypoint | null): WaypointSlots {
+  if (index > slots.length || index >= MAX_WAYPOINT_COUNT) return slots;
+  return resetChangedLegs(slots, [...slots.slice(0, index), slot, ...slots.slice(index + 1)]);
+}
+
+/** Removes the slot at `index`. Of the last two slots, it only empties that one. */
+export function removeSlot(slots: WaypointSlots, index: number): WaypointSlots {
+  if (slots.length === MIN_WAYPOINT_COUNT) return setSlot(slots, index, null);
+  return resetChangedLegs(slots, [...slots.slice(0, index), ...slots.slice(index + 1)]);
+}
+
+export function swapSlots(
+  slots: WaypointSlots,
+  firstIndex: number,
+  secondIndex: number,
+): WaypointSlots {
+  const swappedSlots = [...slots];
+  swappedSlots[firstIndex] = slots[secondIndex];
+  swappedSlots[secondIndex] = slots[firstIndex];
+  return resetChangedLegs(slots, swappedSlots);
+}
+
+/** Reverses the walking direction. Every leg keeps its course. */
+export function reverseSlots(slots: WaypointSlots): WaypointSlots {
+  const reversedSlots = slots.map((slot, index) => {
+    if (slot === null) return null;
+    const waypoint = removeShapingPoints(slot);
+    const shapingPoints = slots[index + 1]?.shapingPoints;
+    return shapingPoints ? { ...waypoint, shapingPoints: [...shapingPoints].reverse() } : waypoint;
+  });
+  return reversedSlots.reverse();
+}
+
+/** Drops the empty slots and appends the first waypoint. */
+export function appendReturnToStart(slots: WaypointSlots): WaypointSlots {
+  const waypoints = getFilledWaypoints(slots);
+  return setSlot(waypoints, waypoints.length, removeShapingPoints(waypoints[0]));
+}
+
+/**
+ * Returns the slot that a press on the map sets: the first empty one; otherwise the end of a
+ * two-point measurement, or a new last slot of a longer one.
+ */
+export function getPressTargetIndex(slots: WaypointSlots): number {
+  const emptyIndex = slots.indexOf(null);
+  if (emptyIndex >= 0) return emptyIndex;
+  return slots.length === MIN_WAYPOINT_COUNT && !isClosedRoute(slots) ? 1 : slots.length;
+}

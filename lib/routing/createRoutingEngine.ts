@@ -1,0 +1,61 @@
+import type { LatLon } from '@/lib/geo/types';
+import type { ParkData } from '@/lib/park/types';
+
+import { buildNetwork } from './buildNetwork';
+import { createEdgeSnapper } from './createEdgeSnapper';
+import { createRouteSearch } from './createRouteSearch';
+import { getEdgeCosts } from './getEdgeCosts';
+import { joinRoutes } from './joinRoutes';
+import type {
+  Route,
+  RouteOptions,
+  RouteResult,
+  RouteSearch,
+  RoutingEngine,
+  Waypoint,
+  WaypointRouteResult,
+} from './types';
+
+/** At dusk, 2 km of marked trail or road is easier to follow than 1 km of unmarked path. */
+const MARKED_COST_FACTORS = { marked: 1, road: 1.1, unmarked: 2 };
+
+export function createRoutingEngine(park: Pick<ParkData, 'graph' | 'trails'>): RoutingEngine {
+  const network = buildNetwork(park);
+  const snapToNetwork = createEdgeSnapper(park.graph);
+  let markedEdgeCosts: Float64Array | undefined;
+
+  function searchFrom(start: LatLon, options?: RouteOptions): RouteSearch | null {
+    const startPoint = snapToNetwork(start);
+    if (startPoint === null) return null;
+    const edgeCosts =
+      options?.preference === 'marked'
+        ? (markedEdgeCosts ??= getEdgeCosts(network, MARKED_COST_FACTORS))
+        : network.edgeLengthsM;
+    return createRouteSearch({ network, snapToNetwork }, edgeCosts, startPoint);
+  }
+
+  function measureRoute(start: LatLon, end: LatLon, options?: RouteOptions): RouteResult {
+    return searchFrom(start, options)?.measureRouteTo(end) ?? { status: 'off_trail' };
+  }
+
+  function measureWaypoints(waypoints: readonly Omit<Waypoint, 'name'>[]): WaypointRouteResult {
+    if (waypoints.length < 2) {
+      throw new RangeError(`waypoints.length must be at least 2, received ${waypoints.length}`);
+    }
+    const legs: Route[] = [];
+    for (let legIndex = 0; legIndex < waypoints.length - 1; legIndex++) {
+      const end = waypoints[legIndex + 1];
+      const points = [waypoints[legIndex], ...(end.shapingPoints ?? []), end];
+      const parts: Route[] = [];
+      for (let index = 1; index < points.length; index++) {
+        const result = measureRoute(points[index - 1], points[index]);
+        if (result.status !== 'ok') return { status: result.status, legIndex };
+        parts.push(result);
+      }
+      legs.push(joinRoutes(parts));
+    }
+    return { ...joinRoutes(legs), status: 'ok', legs };
+  }
+
+  return { network, snapToNetwork, measureRoute, measureWaypoints, searchFrom };
+}

@@ -1,0 +1,33 @@
+import { getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
+import type { LatLon } from '@/lib/geo/types';
+
+import type { RoutingEngine } from './types';
+
+/** Two routes between the same points whose lengths agree this closely are the same route. */
+const LENGTH_TOLERANCE_M = 1e-4;
+
+/**
+ * Returns vertices of `path` such that the shortest route from its start through them to its end
+ * is `path` itself. `path` must run along the network.
+ */
+export function findShapingPoints(engine: RoutingEngine, path: readonly LatLon[]): LatLon[] {
+  const distancesM = getCumulativeDistancesM(path);
+
+  function bisectPath(startIndex: number, endIndex: number): LatLon[] {
+    if (endIndex - startIndex <= 1) return [];
+    const shortest = engine.measureRoute(path[startIndex], path[endIndex]);
+    const lengthM = distancesM[endIndex] - distancesM[startIndex];
+    if (shortest.status === 'ok' && Math.abs(shortest.distanceM - lengthM) < LENGTH_TOLERANCE_M) {
+      return [];
+    }
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    const { lat, lon } = path[middleIndex];
+    return [
+      ...bisectPath(startIndex, middleIndex),
+      { lat, lon },
+      ...bisectPath(middleIndex, endIndex),
+    ];
+  }
+
+  return bisectPath(0, path.length - 1);
+}

@@ -1,0 +1,32 @@
+import { createSlots, type WaypointSlots } from '@/lib/measure/waypointSlots';
+
+import { defineStore } from './defineStore';
+
+/** More undo steps than a hiker takes, and a bound on memory. */
+const MAX_HISTORY_LENGTH = 50;
+
+interface MeasureState {
+  /** The measurement being edited. It outlives the sheet, so closing the sheet loses nothing. */
+  slots: WaypointSlots;
+  /** Earlier values of `slots`, oldest first. */
+  history: WaypointSlots[];
+  /** Applies `edit` as one undo step. */
+  editSlots(edit: (slots: WaypointSlots) => WaypointSlots): void;
+  undoEdit(): void;
+}
+
+export const measureStore = defineStore<MeasureState>((set, get) => ({
+  slots: createSlots(),
+  history: [],
+  editSlots(edit) {
+    const { slots, history } = get();
+    const editedSlots = edit(slots);
+    if (editedSlots === slots) return;
+    set({ slots: editedSlots, history: [...history, slots].slice(-MAX_HISTORY_LENGTH) });
+  },
+  undoEdit() {
+    const { history } = get();
+    if (history.length === 0) return;
+    set({ slots: history[history.length - 1], history: history.slice(0, -1) });
+  },
+}));
