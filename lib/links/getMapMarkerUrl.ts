@@ -1,0 +1,6 @@
+import type { LatLon } from '@/lib/geo/types';
+
+/** Returns the OpenStreetMap page with a marker at the position, to five decimals. */
+export function getMapMarkerUrl({ lat, lon }: LatLon): string {
+  return `https://www.openstreetmap.org/?mlat=${lat.toFixed(5)}&mlon=${lon.toFixed(5)}&zoom=16`;
+}
