@@ -1,0 +1,111 @@
+import type { StoredCollection } from '@/lib/persistence/defineStoredCollection';
+import type { Services } from '@/lib/services/Services';
+
+import { findNameProblem, getUniqueName } from './savedName';
+
+/** A deleted record stays in storage this long, so killing the app before then restores it. */
+export const UNDO_TIMEOUT_MS = 5000;
+
+interface RecordEditorOptions<Value> {
+  services: Services;
+  collection: StoredCollection<Value>;
+  getId(record: Value): string;
+  getName(record: Value): string;
+  /** The accessors of the store field that holds the records. */
+  getRecords(): readonly Value[];
+  setRecords(records: Value[]): void;
+}
+
+/** The name rules, ordering and undo that every kind of saved record shares. */
+export interface RecordEditor<Value> {
+  /** Reads the collection once. The edits below wait for it. */
+  hydrate(): Promise<void>;
+  /** Reads the collection again after a failed read, and adds the records that were missing. */
+  reload(): Promise<void>;
+  /** Resolves to the record under its unique name, or to an existing one with the same id. */
+  addRecord(record: Value): Promise<Value>;
+  /** Ignores a `name` that `findNameProblem` rejects. */
+  renameRecord(id: string, name: string): Promise<void>;
+  /** Hides the record at once, and removes it from storage after `UNDO_TIMEOUT_MS`. */
+  deleteRecord(id: string): void;
+  undoDeletion(id: string): void;
+}
+
+export function createRecordEditor<Value extends { name?: string }>({
+  services,
+  collection,
+  getId,
+  getName,
+  getRecords,
+  setRecords,
+}: RecordEditorOptions<Value>): RecordEditor<Value> {
+  const pendingDeletions = new Map<string, { record: Value; cancel(): void }>();
+  let hydration: Promise<void> | undefined;
+
+  function findRecord(id: string): Value | undefined {
+    return getRecords().find((record) => getId(record) === id);
+  }
+
+  function getOtherRecords(id: string): Value[] {
+    return getRecords().filter((record) => getId(record) !== id);
+  }
+
+  /** Adds or replaces `record`, in memory and in storage, under a name that no other has. */
+  function putRecord(record: Value): Value {
+    const id = getId(record);
+    const otherRecords = getOtherRecords(id);
+    const name = getUniqueName(getName(record), new Set(otherRecords.map(getName)));
+    const namedRecord = name === getName(record) ? record : { ...record, name };
+    pendingDeletions.get(id)?.cancel();
+    pendingDeletions.delete(id);
+    setRecords([...otherRecords, namedRecord]);
+    void collection.put(services, id, namedRecord);
+    return namedRecord;
+  }
+
+  async function reload(): Promise<void> {
+    const storedRecords = await collection.readAll(services);
+    const knownIds = new Set([...getRecords().map(getId), ...pendingDeletions.keys()]);
+    setRecords([
+      ...storedRecords.filter((record) => !knownIds.has(getId(record))),
+      ...getRecords(),
+    ]);
+  }
+
+  function hydrate(): Promise<void> {
+    return (hydration ??= reload());
+  }
+
+  return {
+    hydrate,
+    reload,
+
+    async addRecord(record) {
+      await hydrate();
+      const id = getId(record);
+      return findRecord(id) ?? putRecord(pendingDeletions.get(id)?.record ?? record);
+    },
+
+    async renameRecord(id, name) {
+      await hydrate();
+      const record = findRecord(id);
+      if (record && !findNameProblem(name)) putRecord({ ...record, name });
+    },
+
+    deleteRecord(id) {
+      const record = findRecord(id);
+      if (!record) return;
+      const timer = setTimeout(() => {
+        pendingDeletions.delete(id);
+        void collection.remove(services, id);
+      }, UNDO_TIMEOUT_MS);
+      pendingDeletions.set(id, { record, cancel: () => clearTimeout(timer) });
+      setRecords(getOtherRecords(id));
+    },
+
+    undoDeletion(id) {
+      const deletion = pendingDeletions.get(id);
+      if (deletion) putRecord(deletion.record);
+    },
+  };
+}

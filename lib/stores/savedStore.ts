@@ -1,0 +1,65 @@
+import { findTrail } from '@/lib/park/findTrail';
+import { loadParkData } from '@/lib/park/loadParkData';
+import { createRecordEditor, type RecordEditor } from '@/lib/saved/createRecordEditor';
+import {
+  type SavedMeasurement,
+  type SavedPlace,
+  type SavedTrail,
+  storedMeasurements,
+  storedPlaces,
+  storedTrails,
+} from '@/lib/saved/savedRecords';
+
+import { defineStore } from './defineStore';
+
+/** The record arrays have no defined order. */
+interface SavedState {
+  places: SavedPlace[];
+  measurements: SavedMeasurement[];
+  trails: SavedTrail[];
+  isHydrated: boolean;
+  placeEditor: RecordEditor<SavedPlace>;
+  measurementEditor: RecordEditor<SavedMeasurement>;
+  trailEditor: RecordEditor<SavedTrail>;
+  hydrate(): Promise<void>;
+}
+
+export const savedStore = defineStore<SavedState>((set, get, services) => ({
+  places: [],
+  measurements: [],
+  trails: [],
+  isHydrated: false,
+
+  placeEditor: createRecordEditor({
+    services,
+    collection: storedPlaces,
+    getId: (place) => place.id,
+    getName: (place) => place.name,
+    getRecords: () => get().places,
+    setRecords: (places) => set({ places }),
+  }),
+
+  measurementEditor: createRecordEditor({
+    services,
+    collection: storedMeasurements,
+    getId: (measurement) => measurement.id,
+    getName: (measurement) => measurement.name,
+    getRecords: () => get().measurements,
+    setRecords: (measurements) => set({ measurements }),
+  }),
+
+  trailEditor: createRecordEditor({
+    services,
+    collection: storedTrails,
+    getId: (trail) => trail.trailId,
+    getName: ({ name, trailId }) => name ?? findTrail(loadParkData(), trailId)?.name ?? trailId,
+    getRecords: () => get().trails,
+    setRecords: (trails) => set({ trails }),
+  }),
+
+  async hydrate() {
+    const { placeEditor, measurementEditor, trailEditor } = get();
+    await Promise.all([placeEditor.hydrate(), measurementEditor.hydrate(), trailEditor.hydrate()]);
+    set({ isHydrated: true });
+  },
+}));

@@ -1,0 +1,32 @@
+import { DEFAULT_SETTINGS, type Settings, storedSettings } from '@/lib/settings/settings';
+
+import { defineStore } from './defineStore';
+
+interface SettingsState {
+  settings: Settings;
+  hydrate(): Promise<void>;
+  /** Applies `changes` at once, and resolves when the write has ended. */
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+}
+
+export const settingsStore = defineStore<SettingsState>((set, get, services) => {
+  let hydration: Promise<void> | undefined;
+  /** Applied over the stored settings, so that an edit made before they load survives. */
+  const changesSinceLaunch: Partial<Settings> = {};
+
+  async function loadSettings(): Promise<void> {
+    const stored = await storedSettings.read(services);
+    set({ settings: { ...stored, ...changesSinceLaunch } });
+  }
+
+  return {
+    settings: DEFAULT_SETTINGS,
+    hydrate: () => (hydration ??= loadSettings()),
+    async updateSettings(changes) {
+      Object.assign(changesSinceLaunch, changes);
+      set({ settings: { ...get().settings, ...changes } });
+      await get().hydrate();
+      await storedSettings.write(services, get().settings);
+    },
+  };
+});
