@@ -2,8 +2,9 @@ import type { LocalizedText } from '@/lib/i18n/languages';
 import { getMapMarkerUrl } from '@/lib/links/getMapMarkerUrl';
 import { PARK_PAGE_URLS } from '@/lib/links/parkPageUrls';
 import type { LocalizedLink } from '@/lib/park/localizedTypes';
+import { InputError } from '../sources/InputError';
 import type { CuratedLink } from './curatedPoiSchema';
-import type { ResolvedPoiSource } from './resolvePoiSource';
+import type { LocatedPoi } from './locatePois';
 
 const LINK_LABELS: Record<CuratedLink['type'] | 'timetable' | 'map', LocalizedText> = {
   site: { en: 'About this place', fi: 'Tietoa paikasta', sv: 'Om platsen' },
@@ -18,21 +19,19 @@ const LINK_LABELS: Record<CuratedLink['type'] | 'timetable' | 'map', LocalizedTe
 
 /**
  * Returns a stop's timetable page, the curated links, and a map link, in that order.
- * Throws if a curated URL is not in `sourceUrls`.
+ * Throws an `InputError` if a curated URL is not in `sourceUrls`.
  */
-export function buildPoiLinks(
-  curatedLinks: CuratedLink[],
-  { position, transitStop }: ResolvedPoiSource,
-  sourceUrls: ReadonlySet<unknown>,
-): LocalizedLink[] {
-  const links = curatedLinks.map((link): LocalizedLink => {
+export function buildPoiLinks(poi: LocatedPoi, sourceUrls: ReadonlySet<unknown>): LocalizedLink[] {
+  const links = poi.links.map((link): LocalizedLink => {
     if (link.type === 'park') return { label: LINK_LABELS.park, url: PARK_PAGE_URLS };
-    if (!sourceUrls.has(link.url)) throw new Error(`url ${link.url} occurs in no source`);
+    if (!sourceUrls.has(link.url)) {
+      throw new InputError(poi.filePath, `${poi.id}: url ${link.url} occurs in no source`);
+    }
     return { label: LINK_LABELS[link.type], url: link.url };
   });
-  if (transitStop) {
-    const url = `https://reittiopas.hsl.fi/pysakit/HSL%3A${transitStop.stopId}`;
+  if (poi.transitStop) {
+    const url = `https://reittiopas.hsl.fi/pysakit/HSL%3A${poi.transitStop.stopId}`;
     links.unshift({ label: LINK_LABELS.timetable, url });
   }
-  return [...links, { label: LINK_LABELS.map, url: getMapMarkerUrl(position) }];
+  return [...links, { label: LINK_LABELS.map, url: getMapMarkerUrl(poi) }];
 }

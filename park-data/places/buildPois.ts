@@ -1,17 +1,14 @@
-import { join } from 'node:path';
 import { bbox, round } from '@turf/turf';
-import { z } from 'zod';
 import type { LatLon } from '@/lib/geo/types';
 import type { LocalizedPoi } from '@/lib/park/localizedTypes';
-import { POI_CATEGORIES, type Graph, type PoiCategory } from '@/lib/park/types';
+import type { Graph, PoiCategory } from '@/lib/park/types';
 import { MAX_SNAP_DISTANCE_M } from '@/lib/routing/createEdgeSnapper';
 import { InputError } from '../sources/InputError';
-import { readJsonFile } from '../sources/readJsonFile';
 import type { Sources } from '../sources/readSources';
 import { buildPoiLinks } from './buildPoiLinks';
-import { curatedPoiSchema } from './curatedPoiSchema';
 import { findAccessPoint } from './findAccessPoint';
-import { resolvePoiSource, type PoiSources } from './resolvePoiSource';
+import { locatePois } from './locatePois';
+import type { PoiSources } from './poiSources';
 
 interface BuildPoisOptions {
   sources: PoiSources & Pick<Sources, 'facts'>;
@@ -60,38 +57,32 @@ function collectSourceUrls({
 export async function buildPois({
   sources,
   graph,
-  curationDirectory = join(__dirname, '../curation/places'),
+  curationDirectory,
 }: BuildPoisOptions): Promise<BuiltPoi[]> {
   const sourceUrls = collectSourceUrls(sources);
   const waterAreas = sources.areas.features
     .filter(({ properties }) => properties.natural === 'water')
     .map((area) => ({ ...area, bbox: bbox(area) }));
 
-  const pois: BuiltPoi[] = [];
-  for (const category of POI_CATEGORIES) {
-    const filePath = join(curationDirectory, `${category}.json`);
-    const curatedPois = await readJsonFile(filePath, z.array(curatedPoiSchema));
-    for (const [index, { source, links, ...fields }] of curatedPois.entries()) {
-      try {
-        if (pois.some(({ id }) => id === fields.id)) throw new Error('id is not unique');
-        const resolvedSource = resolvePoiSource(sources, source);
-        const accessPoint = findAccessPoint(resolvedSource.position, graph, waterAreas);
-        if (!accessPoint) {
-          throw new Error(`no edge within ${MAX_SNAP_DISTANCE_M} m on this side of the water`);
-        }
-        pois.push({
-          ...fields,
-          ...roundPosition(resolvedSource.position),
-          category,
-          links: buildPoiLinks(links, resolvedSource, sourceUrls),
-          accessPoint: { ...roundPosition(accessPoint), ele: round(accessPoint.ele, 1) },
-          rank: FIRST_RANKS[category] + index,
-          transitStop: resolvedSource.transitStop,
-        });
-      } catch (error) {
-        throw new InputError(filePath, `${fields.id}: ${(error as Error).message}`);
-      }
+  return (await locatePois(sources, curationDirectory)).map((poi) => {
+    const accessPoint = findAccessPoint(poi, graph, waterAreas);
+    if (!accessPoint) {
+      const reason = `no edge within ${MAX_SNAP_DISTANCE_M} m on this side of the water`;
+      throw new InputError(poi.filePath, `${poi.id}: ${reason}`);
     }
-  }
-  return pois;
+    return {
+      id: poi.id,
+      name: poi.name,
+      category: poi.category,
+      ...roundPosition(poi),
+      description: poi.description,
+      links: buildPoiLinks(poi, sourceUrls),
+      hidden: poi.hidden,
+      facilities: poi.facilities,
+      reservation: poi.reservation,
+      accessPoint: { ...roundPosition(accessPoint), ele: round(accessPoint.ele, 1) },
+      rank: FIRST_RANKS[poi.category] + poi.indexInFile,
+      transitStop: poi.transitStop,
+    };
+  });
 }

@@ -12,11 +12,6 @@ export type PoiSources = Pick<
   'areas' | 'points' | 'restSites' | 'natureSites' | 'facilities' | 'transitStops'
 >;
 
-export interface ResolvedPoiSource {
-  position: LatLon;
-  transitStop: TransitStop | null;
-}
-
 /** A feature farther than this from `near` is another feature, not a small edit of the same one. */
 const MAX_NEAR_DISTANCE_M = 30;
 /** The stop data has no calendar, and these lines may not run all year. */
@@ -34,7 +29,8 @@ function selectNearest(candidates: LatLon[], near: LatLon): LatLon[] {
     .slice(0, 1);
 }
 
-function findPositions(sources: PoiSources, source: PoiSource): LatLon[] {
+/** Returns the position of each public feature that `source` matches. */
+export function findSourcePositions(sources: PoiSources, source: PoiSource): LatLon[] {
   switch (source.type) {
     case 'restSite':
       return sources.restSites.features
@@ -70,7 +66,7 @@ function findPositions(sources: PoiSources, source: PoiSource): LatLon[] {
   }
 }
 
-function getTransitStop(sources: PoiSources, source: PoiSource): TransitStop | null {
+export function getTransitStop(sources: PoiSources, source: PoiSource): TransitStop | null {
   if (source.type !== 'transitStop') return null;
   const { stopId, isGateway } = source;
   const lines = sources.transitStops.features
@@ -78,15 +74,4 @@ function getTransitStop(sources: PoiSources, source: PoiSource): TransitStop | n
     .flatMap(({ properties }) => properties.lines);
   const isSeasonal = lines.every((line) => SEASONAL_LINES.includes(line));
   return { stopId, lines, isSeasonal, isGateway };
-}
-
-/** Finds the feature that `source` identifies. Throws unless exactly one public feature matches. */
-export function resolvePoiSource(sources: PoiSources, source: PoiSource): ResolvedPoiSource {
-  const positions = findPositions(sources, source);
-  if (positions.length !== 1) {
-    throw new Error(
-      `source ${JSON.stringify(source)} matches ${positions.length} public features, expected 1`,
-    );
-  }
-  return { position: positions[0], transitStop: getTransitStop(sources, source) };
 }
