@@ -1,0 +1,1 @@
+export { OfflineAreaScreen as default } from '@/components/offline/OfflineAreaScreen';

@@ -1,0 +1,51 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ParkThumbnail } from '@/components/map/ParkThumbnail';
+import { usePark } from '@/components/ui/usePark';
+import { getBoundsAround } from '@/lib/geo/getBoundsAround';
+import { PARK_CENTER } from '@/lib/map/parkBounds';
+import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
+import { useTheme } from '@/lib/theme/useTheme';
+
+/** Frames the loops that start at Haukkalampi. */
+const HERO_RADIUS_M = 900;
+
+/** The marked trails on a tilted map that fades into the screen. Fills its parent. */
+export const PassHero = memo(function PassHero(): ReactElement {
+  const { colors } = useTheme();
+  const lines = usePark()
+    .trails.filter(isMarkedTrail)
+    .map(({ geometry, colour }) => ({ path: geometry, colour }));
+
+  return (
+    <View aria-hidden style={styles.hero}>
+      {/* The clipping view flattens the 3D transform, which on iOS would cut through its siblings. */}
+      <View collapsable={false} style={styles.clip}>
+        <View style={styles.plane}>
+          <ParkThumbnail
+            lines={lines}
+            bounds={getBoundsAround(PARK_CENTER, HERO_RADIUS_M)}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      </View>
+      <LinearGradient colors={[`${colors.surface}00`, colors.surface]} style={styles.fade} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  hero: { ...StyleSheet.absoluteFill },
+  clip: { flex: 1, overflow: 'hidden' },
+  plane: {
+    position: 'absolute',
+    top: '-45%',
+    bottom: '-35%',
+    left: '-15%',
+    right: '-15%',
+    transform: [{ perspective: 900 }, { rotateX: '40deg' }],
+  },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '40%' },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { IconButton } from '@/components/ui/IconButton';
+import { navigateBack } from '@/components/ui/navigation';
+import { entitlementStore } from '@/lib/stores/entitlementStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+import { SHEET_GUTTER, SPACING } from '@/lib/theme/layout';
+
+import { EntitlementNote } from './EntitlementNote';
+import { PassBenefits } from './PassBenefits';
+import { PassHero } from './PassHero';
+import { PassOffer } from './PassOffer';
+
+/** The hero takes the height that the text leaves, but always clears the close button. */
+const MIN_HERO_HEIGHT = 72;
+
+export function PassScreen(): ReactElement {
+  const { t } = useTranslation('pass');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const entitlement = useAppStore(entitlementStore, (state) => state.entitlement);
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+        ]}
+      >
+        <View style={[styles.hero, { minHeight: insets.top + MIN_HERO_HEIGHT }]}>
+          <PassHero />
+        </View>
+        <View style={styles.body}>
+          <View>
+            <AppText variant="eyebrow" color="accentText">
+              {t('eyebrow')}
+            </AppText>
+            <AppText role="heading" variant="display" style={styles.headline}>
+              {t('headline')}
+            </AppText>
+          </View>
+          <PassBenefits />
+          <View style={styles.actions}>
+            <EntitlementNote entitlement={entitlement} />
+            {entitlement.state === 'active' ? (
+              <Button label={t('done')} onPress={navigateBack} />
+            ) : (
+              <PassOffer entitlement={entitlement} />
+            )}
+          </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.close, { top: insets.top + SPACING.sm }]}>
+        <IconButton
+          variant="floating"
+          icon="close"
+          label={t('close', { ns: 'common' })}
+          onPress={navigateBack}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1 },
+  body: { paddingHorizontal: SHEET_GUTTER, gap: SPACING.md },
+  headline: { lineHeight: 41 },
+  actions: { marginTop: SPACING.md, gap: SPACING.md },
+  close: { position: 'absolute', right: SPACING.md },
+}));

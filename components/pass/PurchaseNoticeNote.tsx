@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import { Note } from '@/components/ui/Note';
+import type { Tone } from '@/components/ui/tones';
+import type { PurchaseNotice } from '@/lib/stores/purchaseStore';
+
+const APPEARANCES: Record<PurchaseNotice, { icon: IconName; tone: Tone }> = {
+  unreachable: { icon: 'cloud-offline-outline', tone: 'error' },
+  pending: { icon: 'time-outline', tone: 'warning' },
+  already_owned: { icon: 'information-circle-outline', tone: 'warning' },
+  cancelled: { icon: 'information-circle-outline', tone: 'neutral' },
+  not_found: { icon: 'information-circle-outline', tone: 'neutral' },
+};
+
+export function PurchaseNoticeNote({ notice }: { notice: PurchaseNotice }): ReactElement {
+  const { t } = useTranslation('pass');
+  return (
+    <Note
+      {...APPEARANCES[notice]}
+      title={t(`notices.${notice}.title`)}
+      text={t(`notices.${notice}.text`)}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { hasPass } from '@/lib/entitlement/entitlement';
+import type { MapStyleId } from '@/lib/map/types';
+import { downloadArea } from '@/lib/offline/downloadArea';
+import { getDownloadBlocker } from '@/lib/offline/getDownloadBlocker';
+import {
+  createDownloadingArea,
+  type OfflineArea,
+  storedOfflineAreas,
+  toFailedArea,
+} from '@/lib/offline/offlineArea';
+import { reconcileArea } from '@/lib/offline/reconcileArea';
+import type { PackProgress } from '@/lib/services/OfflinePacks';
+import type { TileProviderId } from '@/lib/tiles/tileProviders';
+
+import { defineStore } from './defineStore';
+import { deviceStore } from './deviceStore';
+import { entitlementStore } from './entitlementStore';
+
+interface OfflineAreaState {
+  areas: Partial<Record<TileProviderId, OfflineArea>>;
+  isHydrated: boolean;
+  freeBytes: number | null;
+  /** The progress of the one download that may run at a time. */
+  progress: PackProgress | null;
+  /** Loads the areas and reconciles them with the native packs. */
+  hydrate(): Promise<void>;
+  refreshFreeBytes(): Promise<void>;
+  /** Does nothing while another download runs or a requirement is not met. */
+  startDownload(style: MapStyleId): Promise<void>;
+  cancelDownload(): void;
+  /** Resolves to false, and keeps the area, when the native pack could not be deleted. */
+  deleteArea(id: TileProviderId): Promise<boolean>;
+}
+
+export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, services) => {
+  const { offlinePacks } = services;
+  let hydration: Promise<void> | undefined;
+  let download: AbortController | null = null;
+
+  function putArea(area: OfflineArea): void {
+    set({ areas: { ...get().areas, [area.id]: area } });
+    void storedOfflineAreas.put(services, area.id, area);
+  }
+
+  function removeArea(id: TileProviderId): void {
+    set({ areas: { ...get().areas, [id]: undefined } });
+    void storedOfflineAreas.remove(services, id);
+  }
+
+  /** A partial pack that survives a failed deletion is deleted again before the next download. */
+  function deletePack(id: TileProviderId): Promise<boolean> {
+    return offlinePacks.deletePack(id).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  async function loadAreas(): Promise<void> {
+    const areas = await storedOfflineAreas.readAll(services);
+    set({ areas: Object.fromEntries(areas.map((area) => [area.id, area])), isHydrated: true });
+
+    for (const area of areas.filter(({ status }) => status === 'downloading')) {
+      putArea(toFailedArea(area, 'interrupted'));
+      await deletePack(area.id);
+    }
+    if (areas.every(({ status }) => status !== 'ready')) return;
+
+    // A failed listing is no evidence that a pack is gone.
+    const packs = await offlinePacks.listPacks().catch(() => null);
+    for (const area of areas) {
+      const reconciled = packs ? reconcileArea(area, packs) : area;
+      if (reconciled !== area) putArea(reconciled);
+    }
+  }
+
+  function isDownloadAllowed(): boolean {
+    const blocker = getDownloadBlocker({
+      hasPass: hasPass(entitlementStore.getStore(services).getState().entitlement),
+      isOnline: deviceStore.getStore(services).getState().isOnline,
+      freeBytes: get().freeBytes,
+    });
+    return blocker === null && download === null;
+  }
+
+  return {
+    areas: {},
+    isHydrated: false,
+    freeBytes: null,
+    progress: null,
+    hydrate: () => (hydration ??= loadAreas()),
+
+    async refreshFreeBytes() {
+      set({ freeBytes: await offlinePacks.getFreeBytes() });
+    },
+
+    async startDownload(style) {
+      await get().hydrate();
+      await get().refreshFreeBytes();
+      if (!isDownloadAllowed()) return;
+
+      download = new AbortController();
+      const area = createDownloadingArea(style);
+      set({ progress: null });
+      putArea(area);
+      const result = await downloadArea(services, area, download.signal, (progress) =>
+        set({ progress }),
+      );
+      if (result?.status !== 'ready') await deletePack(area.id);
+      download = null;
+      if (result) putArea(result);
+      else removeArea(area.id);
+    },
+
+    cancelDownload: () => download?.abort(),
+
+    async deleteArea(id) {
+      const isDeleted = await deletePack(id);
+      if (isDeleted) removeArea(id);
+      return isDeleted;
+    },
+  };
+});
