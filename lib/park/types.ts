@@ -52,6 +52,12 @@ export type Marking = (typeof MARKINGS)[number];
 export const WAY_TYPES = ['path', 'track', 'road'] as const;
 export type WayType = (typeof WAY_TYPES)[number];
 
+export const WHEELCHAIR_ACCESS_LEVELS = ['with_assistant', 'demanding'] as const;
+export type WheelchairAccess = (typeof WHEELCHAIR_ACCESS_LEVELS)[number];
+
+export const TRAIL_POINT_TYPES = ['start', 'end', 'poi', 'lake', 'crossing'] as const;
+export type TrailPointType = (typeof TRAIL_POINT_TYPES)[number];
+
 export interface Link {
   label: string;
   url: string;
@@ -66,7 +72,7 @@ export interface Trail {
   isLoop: boolean;
   /** The name of the trailhead or landmark at the start of `geometry`. */
   startName: string;
-  wheelchairAccess: 'with_assistant' | 'demanding' | null;
+  wheelchairAccess: WheelchairAccess | null;
   links: Link[];
   geometry: Coordinate[];
   lengthM: number;
@@ -80,7 +86,7 @@ export interface TrailPoint extends LatLon {
   id: string;
   trailId: string;
   name: string;
-  type: 'start' | 'end' | 'poi' | 'lake' | 'crossing';
+  type: TrailPointType;
   /** The POI at this point, if there is one. */
   poiId: string | null;
   distanceFromStartM: number;

@@ -1,0 +1,46 @@
+import type { Coordinate } from '@/lib/geo/types';
+
+/** Six decimals, the precision of the source ways. */
+export const UNITS_PER_DEGREE = 1_000_000;
+/** A power of two, so that sums of elevations are exact and every screen rounds the same total. */
+export const ELEVATION_UNITS_PER_METRE = 16;
+
+const VALUES_PER_COORDINATE = 3;
+
+/** Returns integer lat, lon and ele triples: the first absolute, the others relative to the last. */
+export function encodeCoordinates(path: readonly Coordinate[]): number[] {
+  const units = path.flatMap(({ lat, lon, ele }) => [
+    Math.round(lat * UNITS_PER_DEGREE),
+    Math.round(lon * UNITS_PER_DEGREE),
+    Math.round(ele * ELEVATION_UNITS_PER_METRE),
+  ]);
+  return units.map((value, index) => value - (units[index - VALUES_PER_COORDINATE] ?? 0));
+}
+
+/**
+ * Appends to `output` the path that `encodeCoordinates` wrote to `deltas` at the coordinate
+ * indexes from `startIndex` up to, but not including, `endIndex`. Returns `output`.
+ */
+export function decodeCoordinates(
+  deltas: readonly number[],
+  startIndex: number,
+  endIndex: number,
+  output: Coordinate[] = [],
+): Coordinate[] {
+  const endOffset = endIndex * VALUES_PER_COORDINATE;
+  let offset = startIndex * VALUES_PER_COORDINATE;
+  let lat = 0;
+  let lon = 0;
+  let ele = 0;
+  while (offset < endOffset) {
+    lat += deltas[offset++];
+    lon += deltas[offset++];
+    ele += deltas[offset++];
+    output.push({
+      lat: lat / UNITS_PER_DEGREE,
+      lon: lon / UNITS_PER_DEGREE,
+      ele: ele / ELEVATION_UNITS_PER_METRE,
+    });
+  }
+  return output;
+}

@@ -1,0 +1,38 @@
+import type { Coordinate } from '@/lib/geo/types';
+import { decodeCoordinates } from './coordinateCodec';
+import { getEdgeIndex } from './edgeReference';
+import type { StoredGraph, StoredTrail } from './storedTypes';
+import { type Graph, type GraphEdge, WAY_TYPES } from './types';
+
+/** Expands `stored`. Each edge lists the ids of its `trails` in the order of `trails`. */
+export function decodeGraph(stored: StoredGraph, trails: readonly StoredTrail[]): Graph {
+  const coordinates: Coordinate[] = [];
+  const edges = stored.fromNodes.map((fromNode, index): GraphEdge => {
+    const startIndex = stored.coordinateStartIndexes[index];
+    const endIndex = stored.coordinateStartIndexes[index + 1];
+    decodeCoordinates(stored.coordinateDeltas, startIndex, endIndex, coordinates);
+    return {
+      fromNode: String(fromNode),
+      toNode: String(stored.toNodes[index]),
+      trailId: null,
+      trailIds: [],
+      wayType: WAY_TYPES[stored.wayTypeIndexes[index]],
+      wayName: stored.wayNames[index],
+      isRestricted: false,
+      lengthM: stored.lengthsM[index],
+      ascentM: stored.ascentsM[index],
+      descentM: stored.descentsM[index],
+      coords: [startIndex, endIndex - 1],
+    };
+  });
+
+  for (const index of stored.restrictedEdgeIndexes) edges[index].isRestricted = true;
+  for (const { id, edgeReferences } of trails) {
+    for (const reference of edgeReferences) {
+      const edge = edges[getEdgeIndex(reference)];
+      edge.trailId ??= id;
+      if (!edge.trailIds.includes(id)) edge.trailIds.push(id);
+    }
+  }
+  return { coordinates, edges };
+}

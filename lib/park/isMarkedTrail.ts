@@ -1,0 +1,5 @@
+import type { Trail } from './types';
+
+export function isMarkedTrail(trail: Pick<Trail, 'marking'>): boolean {
+  return trail.marking !== 'none';
+}

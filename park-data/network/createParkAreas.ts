@@ -1,0 +1,43 @@
+import { multiPolygon, simplify } from '@turf/turf';
+import type { Feature, MultiPolygon } from 'geojson';
+import { type ContainmentTest, createContainmentTest } from '../geometry/createContainmentTest';
+import { createPositionIndex } from '../geometry/createPositionIndex';
+import { densifyPath } from '../geometry/densifyPath';
+import { toLatLon } from '../geometry/positions';
+
+/** Every walkable way this close to the boundary is routable. */
+const SURROUNDINGS_RADIUS_M = 700;
+/** Connectors and trails may use the ways this close to the boundary. */
+const CONNECTOR_RADIUS_M = 2000;
+/** About 10 m, in degrees: small against both radii, and it drops most boundary vertices. */
+const SIMPLIFY_TOLERANCE_DEG = 0.0001;
+/** At this spacing the nearest boundary vertex is within 1 m of the true distance at 700 m. */
+const BOUNDARY_STEP_M = 50;
+
+export interface ParkAreas {
+  isInPark: ContainmentTest;
+  isInSurroundings: ContainmentTest;
+  isInConnectorArea: ContainmentTest;
+}
+
+/** Returns containment tests for the park and for two nested buffers around it. */
+export function createParkAreas(boundary: Feature<MultiPolygon>): ParkAreas {
+  // The buffers cover the enclaves anyway, and simplify rejects their degenerate rings.
+  const outerRings = boundary.geometry.coordinates.map(([outerRing]) => [outerRing]);
+  const outline = simplify(multiPolygon(outerRings), {
+    tolerance: SIMPLIFY_TOLERANCE_DEG,
+  }).geometry;
+  const isInOutline = createContainmentTest(outline);
+  const outlineIndex = createPositionIndex(
+    outline.coordinates.flatMap(([ring]) => densifyPath(ring.map(toLatLon), BOUNDARY_STEP_M)),
+  );
+  const createBufferTest =
+    (radiusM: number): ContainmentTest =>
+    (position) =>
+      outlineIndex.findNearest(position, radiusM) !== undefined || isInOutline(position);
+  return {
+    isInPark: createContainmentTest(boundary.geometry),
+    isInSurroundings: createBufferTest(SURROUNDINGS_RADIUS_M),
+    isInConnectorArea: createBufferTest(CONNECTOR_RADIUS_M),
+  };
+}

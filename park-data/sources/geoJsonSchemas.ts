@@ -1,0 +1,41 @@
+import type { FeatureCollection, Geometry } from 'geojson';
+import { z } from 'zod';
+
+const positionSchema = z.array(z.number().min(-180).max(180)).min(2);
+const lineSchema = z.array(positionSchema).min(2);
+const ringsSchema = z.array(z.array(positionSchema).min(4)).min(1);
+
+export const pointSchema = z.object({ type: z.literal('Point'), coordinates: positionSchema });
+
+export const multiPointSchema = z.object({
+  type: z.literal('MultiPoint'),
+  coordinates: z.array(positionSchema).min(1),
+});
+
+export const lineStringSchema = z.object({
+  type: z.literal('LineString'),
+  coordinates: lineSchema,
+});
+
+export const multiLineStringSchema = z.object({
+  type: z.literal('MultiLineString'),
+  coordinates: z.array(lineSchema).min(1),
+});
+
+export const polygonSchema = z.object({ type: z.literal('Polygon'), coordinates: ringsSchema });
+
+export const multiPolygonSchema = z.object({
+  type: z.literal('MultiPolygon'),
+  coordinates: z.array(ringsSchema).min(1),
+});
+
+/** Returns the schema of a non-empty FeatureCollection with the given geometry and properties. */
+export function createCollectionSchema<FeatureGeometry extends Geometry, Properties>(
+  geometry: z.ZodType<FeatureGeometry>,
+  properties: z.ZodType<Properties>,
+): z.ZodType<FeatureCollection<FeatureGeometry, Properties>> {
+  return z.object({
+    type: z.literal('FeatureCollection'),
+    features: z.array(z.object({ type: z.literal('Feature'), geometry, properties })).min(1),
+  });
+}
