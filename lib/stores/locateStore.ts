@@ -16,7 +16,6 @@ interface LocateState {
   isPending: boolean;
   /** Centres the camera on the current or next fix, and tracks the fixes after it. */
   locate(): void;
-  showNotice(): void;
   dismissNotice(): void;
 }
 
@@ -26,8 +25,9 @@ export const locateStore = defineStore<LocateState>((set, get, services) => {
   const map = mapStore.getStore(services);
 
   function updateCamera({ fix }: LocationSnapshot): void {
-    if (fix === null || isFarFromPark(fix)) return;
-    if (get().isPending) {
+    if (fix === null || isFarFromPark(fix)) {
+      map.getState().stopTrackingLocation();
+    } else if (get().isPending) {
       set({ isPending: false });
       map.getState().trackLocation(fix, LOCATE_ZOOM);
     } else if (map.getState().isTrackingLocation) {
@@ -57,7 +57,6 @@ export const locateStore = defineStore<LocateState>((set, get, services) => {
       set({ isPending: true, isNoticeVisible: selectLocationStatus(state) !== 'ready' });
       updateCamera(state);
     },
-    showNotice: () => set({ isNoticeVisible: true }),
     dismissNotice: () => set({ isNoticeVisible: false, isPending: false }),
   };
 });

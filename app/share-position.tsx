@@ -1,0 +1,1 @@
+export { SharePositionScreen as default } from '@/components/sharing/SharePositionScreen';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Note } from '@/components/ui/Note';
+import { StatRow } from '@/components/ui/StatRow';
+import { getSunset } from '@/lib/daylight/getSunset';
+import { ARRIVAL_RADIUS_M } from '@/lib/hike/getRemainingRoute';
+import type { RemainingRoute } from '@/lib/hike/types';
+import { useFormatter } from '@/lib/i18n/useFormatter';
+
+import { RouteAheadDetails } from './RouteAheadDetails';
+import { useNow } from './useNow';
+
+/** The body of "Time to here" for each way that `remaining` can turn out. */
+export function RemainingDetails({ remaining }: { remaining: RemainingRoute }): ReactElement {
+  const { t } = useTranslation(['hike', 'daylight']);
+  const { formatDistance, formatTime } = useFormatter();
+  const nowMs = useNow();
+  if (remaining.status === 'ok') return <RouteAheadDetails remaining={remaining} />;
+
+  const { status, lineToTarget } = remaining;
+  const distance = formatDistance(lineToTarget.distanceM);
+  const direction = t(`compassPoints.${lineToTarget.compassPoint}`);
+  const sunset = formatTime(getSunset(new Date(nowMs)));
+
+  if (status === 'arrived') {
+    const isAtTarget = lineToTarget.distanceM <= ARRIVAL_RADIUS_M;
+    return (
+      <Note
+        icon="checkmark-circle"
+        tone="accent"
+        title={t('arrived')}
+        text={
+          isAtTarget
+            ? t('daylight:sunsetAt', { sunset })
+            : t('arrivedNearby', { distance, direction })
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <StatRow
+        stats={[
+          { label: t('straightLine', { direction }), value: distance },
+          { label: t('daylight:sunset'), value: sunset },
+        ]}
+      />
+      <Note
+        icon="compass-outline"
+        tone="warning"
+        title={t(`${status}.title`)}
+        text={t(`${status}.text`)}
+      />
+    </>
+  );
+}
