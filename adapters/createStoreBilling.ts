@@ -24,10 +24,6 @@ const STATUS_BY_ERROR_CODE = new Map<unknown, 'cancelled' | 'pending' | 'already
   [ErrorCode.AlreadyOwned, 'already_owned'],
 ]);
 
-function getErrorCode(error: unknown): unknown {
-  return (error as { code?: unknown } | null)?.code;
-}
-
 function isRevoked(purchase: Purchase): boolean {
   return 'revocationDateIOS' in purchase && purchase.revocationDateIOS != null;
 }
@@ -101,22 +97,17 @@ export function createStoreBilling(): Billing {
           ? { status: 'purchased', receipt: registerPurchase(purchase) }
           : { status: 'pending' };
       } catch (error) {
-        const status = STATUS_BY_ERROR_CODE.get(getErrorCode(error));
+        const status = STATUS_BY_ERROR_CODE.get((error as { code?: unknown }).code);
         if (!status) throw error;
         return { status };
       }
     },
 
     async restore() {
-      try {
-        await initConnection();
-        await restorePurchases();
-      } catch (error) {
-        if (getErrorCode(error) !== ErrorCode.UserCancelled) throw error;
-        return { status: 'cancelled' };
-      }
-      const receipt = await queryPurchase();
-      return receipt ? { status: 'purchased', receipt } : { status: 'not_found' };
+      await initConnection();
+      // iOS rejects a cancelled sign-in without an error code, like any other failure.
+      await restorePurchases();
+      return queryPurchase();
     },
 
     async finishPurchase({ transactionId }) {

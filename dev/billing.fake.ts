@@ -89,8 +89,7 @@ export function createFakeBilling(): FakeBilling {
 
     async restore() {
       setState({ restoreCount: getState().restoreCount + 1 });
-      const receipt = await queryPurchase();
-      return receipt ? { status: 'purchased', receipt } : { status: 'not_found' };
+      return queryPurchase();
     },
 
     async finishPurchase({ transactionId }) {

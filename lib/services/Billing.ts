@@ -13,15 +13,12 @@ export interface Receipt {
 export type PurchaseResult =
   { status: 'purchased'; receipt: Receipt } | { status: 'pending' | 'cancelled' | 'already_owned' };
 
-export type RestoreResult =
-  { status: 'purchased'; receipt: Receipt } | { status: 'cancelled' | 'not_found' };
-
 /** The app store's billing for the pass. A call rejects when the store is unreachable or refuses. */
 export interface Billing {
   getProduct(): Promise<Product>;
   purchase(): Promise<PurchaseResult>;
   /** May prompt for sign-in, so only the Restore button calls it. */
-  restore(): Promise<RestoreResult>;
+  restore(): Promise<Receipt | null>;
   /** Reads the account's purchase without a prompt. Fires `onRevoked` when it finds a revocation. */
   queryPurchase(): Promise<Receipt | null>;
   /** Acknowledges a stored purchase; idempotent. Google Play refunds one left open for 3 days. */

@@ -1,5 +1,5 @@
 import { withTimeout } from '@/lib/async/withTimeout';
-import type { Product, PurchaseResult, RestoreResult } from '@/lib/services/Billing';
+import type { Product, Receipt } from '@/lib/services/Billing';
 
 import { defineStore } from './defineStore';
 import { entitlementStore } from './entitlementStore';
@@ -43,11 +43,13 @@ export const purchaseStore = defineStore<PurchaseState>((set, get, services) => 
     });
   }
 
-  async function applyResult(
-    result: PurchaseResult | RestoreResult,
+  /** Resolves to null after granting `receipt`, and to `notice` when there is none. */
+  async function grantReceipt(
+    receipt: Receipt | null,
+    notice: PurchaseNotice | null,
   ): Promise<PurchaseNotice | null> {
-    if (result.status !== 'purchased') return result.status;
-    await entitlementStore.getStore(services).getState().grantPurchase(result.receipt);
+    if (!receipt) return notice;
+    await entitlementStore.getStore(services).getState().grantPurchase(receipt);
     return null;
   }
 
@@ -68,15 +70,16 @@ export const purchaseStore = defineStore<PurchaseState>((set, get, services) => 
     buyPass() {
       return runOperation('purchase', TRANSACTION_TIMEOUT_MS, async () => {
         const result = await billing.purchase();
+        if (result.status === 'purchased') return grantReceipt(result.receipt, null);
+        if (result.status !== 'already_owned') return result.status;
         // "Already owned" carries no receipt, so only a query can grant the pass.
-        const receipt = result.status === 'already_owned' ? await billing.queryPurchase() : null;
-        return applyResult(receipt ? { status: 'purchased', receipt } : result);
+        return grantReceipt(await billing.queryPurchase(), 'already_owned');
       });
     },
 
     restorePass() {
       return runOperation('restore', TRANSACTION_TIMEOUT_MS, async () =>
-        applyResult(await billing.restore()),
+        grantReceipt(await billing.restore(), 'not_found'),
       );
     },
   };
