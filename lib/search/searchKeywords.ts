@@ -1,0 +1,57 @@
+import type { Facility, Marking, Poi, PoiCategory, Trail } from '@/lib/park/types';
+
+// Each entry holds English, Finnish and Swedish words, so a query works in any app language.
+// A plural covers its singular through prefix matching.
+
+const CATEGORY_KEYWORDS: Record<PoiCategory, string> = {
+  view: 'views viewpoints näköalapaikka näköalat maisema utsiktsplatser',
+  lake: 'lakes ponds järvi järvet lampi lammet sjöar',
+  hut: 'huts cabins tupa tuvat stuga stugor',
+  campfire: 'campfires fire tulipaikka tulipaikat tulentekopaikka nuotiopaikka eldplatser lägereld',
+  parking: 'parking car pysäköintialue parkkipaikka parkering',
+  nature_centre: 'nature centre center luontokeskus naturcentrum',
+  transit: 'buses stops transit bussi pysäkki pysäkit buss hållplatser',
+  other: '',
+};
+
+const FACILITY_KEYWORDS: Record<Facility, string> = {
+  campfire: CATEGORY_KEYWORDS.campfire,
+  cooking_shelter: 'cooking shelters keittokatos kokskjul',
+  lean_to: 'lean-to shelters laavu vindskydd',
+  tent_site: 'tents camping teltta telttailu tältplats',
+  toilet: 'toilets wc käymälä vessa toaletter',
+  accessible_toilet: 'accessible esteetön tillgänglig',
+  woodshed: 'firewood polttopuut ved',
+  drinking_water: 'drinking water juomavesi vesi dricksvatten vatten',
+  sauna: 'sauna bastu',
+  cafe: 'café coffee kahvila kafé',
+  dock: 'dock laituri brygga',
+  beach: 'beach swimming uimaranta uimapaikka badplats',
+  picnic_table: 'picnic pöytä rastbord',
+  information_board: '',
+};
+
+const MARKING_KEYWORDS: Record<Marking, string> = {
+  blue: 'blue sininen blå',
+  yellow: 'yellow keltainen gul',
+  red: 'red punainen röd',
+  green: 'green vihreä grön',
+  purple: 'purple violetti lila',
+  orange: 'orange oranssi',
+  orange_black: 'orange oranssi',
+  pine_cone: 'cone käpy kotte',
+  unknown: '',
+  none: 'unmarked merkitsemätön omarkerad',
+};
+
+const TRAIL_KEYWORDS = 'trails reitti reitit polku leder stig';
+const LOOP_KEYWORDS = 'loops kierros rengasreitti slinga';
+
+export function getPoiKeywords({ category, facilities }: Poi): string {
+  const facilityKeywords = facilities.map((facility) => FACILITY_KEYWORDS[facility]);
+  return [CATEGORY_KEYWORDS[category], ...facilityKeywords].join(' ');
+}
+
+export function getTrailKeywords({ marking, isLoop }: Trail): string {
+  return [TRAIL_KEYWORDS, MARKING_KEYWORDS[marking], isLoop ? LOOP_KEYWORDS : ''].join(' ');
+}
