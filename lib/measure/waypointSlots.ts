@@ -20,13 +20,12 @@ export function getWaypointLabel(index: number): string {
   return String.fromCharCode('A'.charCodeAt(0) + index);
 }
 
-/** True if there are more than two waypoints, or a shaped leg, and the last is at the first. */
+/** True if there are more than two slots and the last is at the first. */
 export function isClosedRoute(slots: WaypointSlots): boolean {
   const first = slots[0];
   const last = slots[slots.length - 1];
   if (first === null || last === null) return false;
-  const hasExtent = slots.length > MIN_WAYPOINT_COUNT || last.shapingPoints !== undefined;
-  return hasExtent && first.lat === last.lat && first.lon === last.lon;
+  return slots.length > MIN_WAYPOINT_COUNT && first.lat === last.lat && first.lon === last.lon;
 }
 
 function removeShapingPoints({ lat, lon, name }: Waypoint): Waypoint {
@@ -42,10 +41,11 @@ function resetChangedLegs(previousSlots: WaypointSlots, nextSlots: WaypointSlots
   });
 }
 
-/** Sets the slot at `index`. An `index` of `slots.length` appends one, up to the maximum. */
 export function setSlot(slots: WaypointSlots, index: number, slot: Waypoint | null): WaypointSlots {
-  if (index > slots.length || index >= MAX_WAYPOINT_COUNT) return slots;
-  return resetChangedLegs(slots, [...slots.slice(0, index), slot, ...slots.slice(index + 1)]);
+  return resetChangedLegs(
+    slots,
+    slots.map((current, slotIndex) => (slotIndex === index ? slot : current)),
+  );
 }
 
 /** Removes the slot at `index`. Of the last two slots, it only empties that one. */
@@ -79,15 +79,24 @@ export function reverseSlots(slots: WaypointSlots): WaypointSlots {
 /** Drops the empty slots and appends the first waypoint. */
 export function appendReturnToStart(slots: WaypointSlots): WaypointSlots {
   const waypoints = getFilledWaypoints(slots);
-  return setSlot(waypoints, waypoints.length, removeShapingPoints(waypoints[0]));
+  return addSlot(waypoints, removeShapingPoints(waypoints[0]));
+}
+
+/** Adds `slot` at the end, or before the return to the start of a closed route. */
+export function addSlot(slots: WaypointSlots, slot: Waypoint | null): WaypointSlots {
+  if (slots.length >= MAX_WAYPOINT_COUNT) return slots;
+  const index = isClosedRoute(slots) ? slots.length - 1 : slots.length;
+  return resetChangedLegs(slots, [...slots.slice(0, index), slot, ...slots.slice(index)]);
 }
 
 /**
- * Returns the slot that a press on the map sets: the first empty one; otherwise the end of a
- * two-point measurement, or a new last slot of a longer one.
+ * Applies a press on the map. It fills the first empty slot; otherwise it moves the end of a
+ * two-point measurement, or adds a waypoint to a longer one.
  */
-export function getPressTargetIndex(slots: WaypointSlots): number {
+export function applyMapPress(slots: WaypointSlots, waypoint: Waypoint): WaypointSlots {
   const emptyIndex = slots.indexOf(null);
-  if (emptyIndex >= 0) return emptyIndex;
-  return slots.length === MIN_WAYPOINT_COUNT && !isClosedRoute(slots) ? 1 : slots.length;
+  if (emptyIndex >= 0) return setSlot(slots, emptyIndex, waypoint);
+  return slots.length === MIN_WAYPOINT_COUNT
+    ? setSlot(slots, 1, waypoint)
+    : addSlot(slots, waypoint);
 }

@@ -13,7 +13,7 @@ export class DijkstraSearch {
   /** The lowest known cost of each node. It is final once the node is in `settledNodes`. */
   readonly nodeCosts: Float64Array;
   readonly parentEdges: Int32Array;
-  /** In order of cost, so every node comes after its parent. */
+  /** In order of cost, so every node comes after its parent. Dead ends are left out. */
   readonly settledNodes: number[] = [];
   private readonly queue = new FlatQueue<number>();
 
@@ -48,7 +48,9 @@ export class DijkstraSearch {
         if (neighbourCost < nodeCosts[neighbour]) {
           nodeCosts[neighbour] = neighbourCost;
           parentEdges[neighbour] = arcEdges[arc];
-          queue.push(neighbour, neighbourCost);
+          // Almost a third of the nodes are dead ends, from which there is nothing to explore.
+          if (firstArcs[neighbour + 1] - firstArcs[neighbour] > 1)
+            queue.push(neighbour, neighbourCost);
         }
       }
       if (node === stopNodeA || node === stopNodeB) return;
