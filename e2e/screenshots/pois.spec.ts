@@ -1,0 +1,25 @@
+import { test } from '../support/fixtures';
+
+test('places without the pass, offline', async ({ app, page }) => {
+  await app.open();
+  await app.openSheet({ type: 'poi', poiId: 'mustalampi-campfire' });
+  await app.capture('poi-campfire');
+  await page.getByRole('button', { name: app.translate('expandSheet') }).click();
+  await app.capture('poi-campfire-full');
+  await app.openSheet({ type: 'poi', poiId: 'kolmoislampi-campfire' });
+  await app.capture('poi-reservation');
+  await app.openSheet({ type: 'poi', poiId: 'haukkalampi-parking' });
+  await app.capture('poi-parking-offline');
+});
+
+test('places with the pass, online', async ({ app, page }) => {
+  await app.open({ isOnline: true });
+  await app.setFake('location', { permission: 'precise' });
+  await app.openSheet({ type: 'poi', poiId: 'kattila-bus-stop' });
+  await app.capture('poi-seasonal-stop');
+  await app.openSheet({ type: 'poi', poiId: 'haltia-bus-stop' });
+  await app.capture('poi-stop');
+  await page.evaluate(() => window.kaarna.buyPass());
+  await app.openSheet({ type: 'poi', poiId: 'suolikas-lake' });
+  await app.capture('poi-time-left');
+});
