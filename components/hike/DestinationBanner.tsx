@@ -53,6 +53,7 @@ function TimeLeftBanner({ destination }: { destination: Destination }): ReactEle
       text={[summary, notice?.title].filter(Boolean).join('\n')}
       accessibilityHint={t('bannerHint')}
       onPress={() => openSheet({ type: 'destination' })}
+      dismissLabel={t('end')}
       onDismiss={clearDestination}
     />
   );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,7 @@ export function SharePositionScreen(): ReactElement {
   function handleSharePress(): void {
     if (fix === null) return;
     const message = buildPositionMessage(fix, language, Date.now());
-    sharePosition(fix, { title: t('subject'), message }).catch(() =>
+    sharePosition(randomUUID(), fix, { title: t('subject'), message }).catch(() =>
       showToast({ message: t('failed') }),
     );
   }

@@ -1,6 +1,9 @@
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
-import type { LatLon } from '@/lib/geo/types';
+import type { Coordinate, LatLon } from '@/lib/geo/types';
 import type { LocationFix } from '@/lib/location/types';
+import { findPoi } from '@/lib/park/findPoi';
+import { loadParkData } from '@/lib/park/loadParkData';
+import type { Poi } from '@/lib/park/types';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 
 export const HELSINKI_CENTRE: LatLon = { lat: 60.17, lon: 24.94 };
@@ -29,4 +32,14 @@ export function findOffTrailPosition(origin: LatLon): LatLon {
     const position = candidates.find((candidate) => !getRoutingEngine().snapToNetwork(candidate));
     if (position) return position;
   }
+}
+
+/** Returns a walk of about 2 km, from the shelter at Holma-Saarijärvi to Haukkalampi's parking. */
+export function getTestHike(): { destination: Poi; path: Coordinate[] } {
+  const park = loadParkData();
+  const start = findPoi(park, 'holma-saarijarvi-east-campfire')!;
+  const destination = findPoi(park, 'haukkalampi-parking')!;
+  const route = getRoutingEngine().measureRoute(start.accessPoint, destination.accessPoint);
+  if (route.status !== 'ok') throw new Error(`The test hike has route status "${route.status}"`);
+  return { destination, path: route.geometry };
 }

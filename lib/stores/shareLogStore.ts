@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { LatLon } from '@/lib/geo/types';
 import { MAX_SHARE_LOG_LENGTH, storedShareLog, type ShareLogEntry } from '@/lib/sharing/shareLog';
 
@@ -9,8 +7,12 @@ interface ShareLogState {
   /** Newest first. */
   entries: ShareLogEntry[];
   hydrate(): Promise<void>;
-  /** Logs `position` and opens the share sheet. Rejects, and logs nothing, if it cannot open. */
-  sharePosition(position: LatLon, content: { title: string; message: string }): Promise<void>;
+  /** Logs `position` as `id` and opens the share sheet. Rejects, and logs nothing, if it cannot open. */
+  sharePosition(
+    id: string,
+    position: LatLon,
+    content: { title: string; message: string },
+  ): Promise<void>;
   /** Clears the log and returns a function that undoes it. */
   clearEntries(): () => void;
 }
@@ -29,8 +31,7 @@ export const shareLogStore = defineStore<ShareLogState>((set, get, services) => 
       set({ entries: await storedShareLog.read(services) });
     },
 
-    async sharePosition({ lat, lon }, content) {
-      const id = randomUUID();
+    async sharePosition(id, { lat, lon }, content) {
       // Logged first, because the system may end the app while the messaging app is in front.
       const sharedAt = new Date().toISOString();
       setEntries([{ id, lat, lon, sharedAt, completed: false }, ...get().entries]);
