@@ -1,0 +1,1 @@
+export { ImportGpxScreen as default } from '@/components/gpx/ImportGpxScreen';

@@ -1,0 +1,26 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { PassLockedSheet } from '@/components/pass/PassLockedSheet';
+import { useHasPass } from '@/components/pass/useHasPass';
+import { followStore } from '@/lib/stores/followStore';
+import { sheetStore } from '@/lib/stores/sheetStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+
+import { ArrivalSheet } from './ArrivalSheet';
+import { GuidanceSheet } from './GuidanceSheet';
+
+export function FollowSheet(): ReactElement | null {
+  const hasPass = useHasPass();
+  const current = useAppStore(followStore, (state) => state.current);
+  const closeSheet = useAppStore(sheetStore, (state) => state.closeSheet);
+
+  // A toast can open this sheet after the walk has ended.
+  useEffect(() => {
+    if (!current) closeSheet();
+  }, [current, closeSheet]);
+
+  if (!current) return null;
+  if (current.progress.status === 'arrived') return <ArrivalSheet state={current} />;
+  if (!hasPass) return <PassLockedSheet title={current.session.name} />;
+  return <GuidanceSheet key={current.session.startTimeMs} state={current} />;
+}
