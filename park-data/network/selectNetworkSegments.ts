@@ -5,10 +5,11 @@ import { connectNetwork } from './connectNetwork';
 import type { ParkAreas } from './createParkAreas';
 import type { PathFinder } from './createPathFinder';
 import { findComponents } from './findComponents';
+import { findDestinationLinks } from './findDestinationLinks';
 import type { Segment } from './types';
 
 /** A shorter component outside the park is a clipped street end and not worth a connector. */
-const MIN_COMPONENT_LENGTH_M = 5000;
+const MIN_COMPONENT_LENGTH_M = 500;
 
 interface NetworkInputs {
   /** The walkable segments that `pathFinder` searches. */
@@ -33,7 +34,11 @@ export interface NetworkSegments {
 export function selectNetworkSegments(inputs: NetworkInputs): NetworkSegments {
   const { candidates, pathFinder, areas, trailSegments, destinations } = inputs;
   const nearbySegments = candidates.filter(({ from }) => areas.isInSurroundings(from));
-  const segments = [...new Set([...nearbySegments, ...trailSegments])];
+  const destinationVertices = destinations.flatMap(
+    (position) => pathFinder.findNearestVertex(position, MAX_SNAP_DISTANCE_M) ?? [],
+  );
+  const linkSegments = findDestinationLinks(destinationVertices, pathFinder);
+  const segments = [...new Set([...nearbySegments, ...trailSegments, ...linkSegments])];
   const hasParkFootpath = (component: Segment[]): boolean =>
     component.some(({ wayType, from }) => wayType !== 'road' && areas.isInPark(from));
   const targets = [
@@ -44,9 +49,7 @@ export function selectNetworkSegments(inputs: NetworkInputs): NetworkSegments {
       )
       .map(([firstSegment]) => firstSegment.from),
     ...listVertices(trailSegments),
-    ...destinations.flatMap(
-      (position) => pathFinder.findNearestVertex(position, MAX_SNAP_DISTANCE_M) ?? [],
-    ),
+    ...destinationVertices,
   ];
   const [mainSegments, ...otherComponents] = findComponents(
     connectNetwork(segments, targets, pathFinder),

@@ -1,6 +1,5 @@
 import { measurePath } from '@/lib/geo/measurePath';
 import type { LocalizedText } from '@/lib/i18n/languages';
-import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import type { StoredTrail } from '@/lib/park/storedTypes';
 import type { Marking } from '@/lib/park/types';
 import type { CuratedTrail } from '../curation/trailCuration';
@@ -22,7 +21,7 @@ const COLOUR_BY_MARKING: Record<Marking, string> = {
   none: '#8A6F4D',
 };
 
-interface TrailInputs extends Omit<TrailSurroundings, 'markedTrails'> {
+interface TrailInputs extends Omit<TrailSurroundings, 'otherTrails'> {
   sourceVersion: string;
 }
 
@@ -38,9 +37,13 @@ export function buildTrails(
   return trails.map(({ curation, edgeReferences, geometry }) => {
     const { id, marking, start, end, wheelchairAccess, links } = curation;
     const { distanceM, ascentM, descentM } = measurePath(geometry);
-    const markedTrails = trails
-      .filter((other) => other.curation !== curation && isMarkedTrail(other.curation))
-      .map((other) => ({ name: getTrailName(other.curation), geometry: other.geometry }));
+    const otherTrails = trails
+      .filter((other) => other.curation !== curation)
+      .map((other) => ({
+        name: getTrailName(other.curation),
+        geometry: other.geometry,
+        marking: other.curation.marking,
+      }));
     return {
       id,
       name: getTrailName(curation),
@@ -57,7 +60,7 @@ export function buildTrails(
       edgeReferences,
       points: findTrailPoints(
         { geometry, startName: start, endName: end ?? start },
-        { pois, lakes, markedTrails },
+        { pois, lakes, otherTrails },
       ),
     };
   });

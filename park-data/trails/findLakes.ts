@@ -15,7 +15,9 @@ export interface Lake {
 export function findLakes(areas: Sources['areas']): Lake[] {
   return areas.features.flatMap(({ properties: { natural, name }, geometry }) => {
     if (natural !== 'water' || name === undefined) return [];
-    const shore = densifyPath(geometry.coordinates[0].map(toLatLon), SHORE_STEP_M);
+    const shore = geometry.coordinates.flatMap((ring) =>
+      densifyPath(ring.map(toLatLon), SHORE_STEP_M),
+    );
     return { name, shoreIndex: createPositionIndex(shore) };
   });
 }

@@ -2,7 +2,9 @@ import { getDistanceM } from '@/lib/geo/getDistanceM';
 import { getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
 import type { LatLon } from '@/lib/geo/types';
 import type { LocalizedText } from '@/lib/i18n/languages';
+import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import type { StoredTrailPoint } from '@/lib/park/storedTypes';
+import type { Marking } from '@/lib/park/types';
 import type { Lake } from './findLakes';
 import {
   findCrossingLandmarks,
@@ -25,42 +27,57 @@ interface TrailCourse {
 export interface TrailSurroundings {
   pois: readonly LandmarkPoi[];
   lakes: readonly Lake[];
-  /** The marked trails, without the trail itself. */
-  markedTrails: readonly NamedPath[];
+  otherTrails: readonly (NamedPath & { marking: Marking })[];
 }
 
-/** Returns the trail's start, the POIs, lakes and marked-trail junctions along it, and its end. */
+/**
+ * Returns the trail's start, the POIs, lakes and marked-trail junctions along it, and its end.
+ * A trail that passes none of these between its ends lists its junctions with unmarked trails instead.
+ */
 export function findTrailPoints(
   { geometry, startName, endName }: TrailCourse,
-  { pois, lakes, markedTrails }: TrailSurroundings,
+  { pois, lakes, otherTrails }: TrailSurroundings,
 ): StoredTrailPoint[] {
   const distancesM = getCumulativeDistancesM(geometry);
   const lastIndex = geometry.length - 1;
+  const lakeLandmarks = findLakeLandmarks(geometry, lakes, pois);
 
   function createEnd(type: 'start' | 'end', vertexIndex: number, name: LocalizedText): Landmark {
     const [poi] = pois
       .filter(({ accessPoint }) => getDistanceM(accessPoint, geometry[vertexIndex]) < END_RADIUS_M)
       .sort((first, second) => first.rank - second.rank);
-    return { vertexIndex, type, name: poi?.name ?? name, poiId: poi?.id ?? null };
+    if (poi !== undefined) return { vertexIndex, type, name: poi.name, poiId: poi.id };
+    const lake = lakeLandmarks.find(({ lakeName }) => lakeName === name.fi);
+    return { vertexIndex, type, name: lake?.name ?? name, poiId: lake?.poiId ?? null };
   }
 
-  const isFarFromEnds = (index: number): boolean =>
-    Math.min(distancesM[index], distancesM[lastIndex] - distancesM[index]) > END_RADIUS_M;
+  function isFarFromEnds(index: number): boolean {
+    return Math.min(distancesM[index], distancesM[lastIndex] - distancesM[index]) > END_RADIUS_M;
+  }
+
   const start = createEnd('start', 0, startName);
   const end = createEnd('end', lastIndex, endName);
-  const intermediates = [
+  const landmarks = [
     ...findPoiLandmarks(geometry, pois),
-    ...findLakeLandmarks(geometry, lakes, pois),
-    ...findCrossingLandmarks(geometry, markedTrails, isFarFromEnds),
-  ].sort((first, second) => first.vertexIndex - second.vertexIndex);
-
-  // An end may already be named after a landmark, and a lake may have several polygons.
-  const seenNames = new Set([start.name.en, end.name.en]);
-  const distinctIntermediates = intermediates.filter(
-    ({ name }) => !seenNames.has(name.en) && seenNames.add(name.en),
+    ...lakeLandmarks,
+    ...findCrossingLandmarks(geometry, otherTrails.filter(isMarkedTrail), isFarFromEnds),
+  ];
+  // An end may already name a landmark, and several lakes may share a name.
+  const endNames = [startName, endName, start.name, end.name].map(({ en }) => en);
+  const intermediates = landmarks.filter(
+    ({ name }, index) =>
+      !endNames.includes(name.en) &&
+      landmarks.findIndex((other) => other.name.en === name.en) === index,
   );
-  return [start, ...distinctIntermediates, end].map(({ vertexIndex, ...fields }) => ({
-    ...fields,
+  if (!intermediates.some(({ vertexIndex }) => isFarFromEnds(vertexIndex))) {
+    intermediates.push(...findCrossingLandmarks(geometry, otherTrails, isFarFromEnds));
+  }
+  intermediates.sort((first, second) => first.vertexIndex - second.vertexIndex);
+
+  return [start, ...intermediates, end].map(({ vertexIndex, type, name, poiId }) => ({
+    type,
+    name,
+    poiId,
     lat: geometry[vertexIndex].lat,
     lon: geometry[vertexIndex].lon,
     distanceFromStartM: distancesM[vertexIndex],

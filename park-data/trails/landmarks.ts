@@ -7,10 +7,10 @@ import { createPositionIndex } from '../geometry/createPositionIndex';
 import type { Lake } from './findLakes';
 import { mapLanguages } from './mapLanguages';
 
-/** A trail passes a POI whose access point is this close. */
-const MAX_POI_DISTANCE_M = 80;
-/** A lake whose shore is this close shows from the trail. */
-const MAX_LAKE_DISTANCE_M = 50;
+/** A trail passes a POI whose access point is this close, which allows for a rest site's spur. */
+const MAX_POI_DISTANCE_M = 120;
+/** A trail passes a lake whose shore is this close. */
+const MAX_LAKE_DISTANCE_M = 80;
 /** A lake POI is anchored on its lake's shore, so within one shore step of a vertex. */
 const MAX_LAKE_POI_DISTANCE_M = 20;
 /** Trails on the same edge have identical vertices. */
@@ -36,6 +36,11 @@ export interface Landmark {
   poiId: string | null;
 }
 
+export interface LakeLandmark extends Landmark {
+  /** The name in the source data, which is Finnish. */
+  lakeName: string;
+}
+
 /** Returns the POIs near `path`, each at the first of its nearest vertices. Lakes are left out. */
 export function findPoiLandmarks(
   path: readonly LatLon[],
@@ -54,8 +59,8 @@ export function findLakeLandmarks(
   path: readonly LatLon[],
   lakes: readonly Lake[],
   pois: readonly LandmarkPoi[],
-): Landmark[] {
-  return lakes.flatMap(({ name, shoreIndex }): Landmark[] => {
+): LakeLandmark[] {
+  return lakes.flatMap(({ name, shoreIndex }): LakeLandmark[] => {
     const isNearShore = (position: LatLon, maxDistanceM: number): boolean =>
       shoreIndex.findNearest(position, maxDistanceM) !== undefined;
     const vertexIndex = path.findIndex((vertex) => isNearShore(vertex, MAX_LAKE_DISTANCE_M));
@@ -63,22 +68,22 @@ export function findLakeLandmarks(
     const lakePoi = pois.find(
       (poi) => poi.category === 'lake' && isNearShore(poi, MAX_LAKE_POI_DISTANCE_M),
     );
-    const lakeName = lakePoi?.name ?? mapLanguages(() => name);
-    return [{ vertexIndex, type: 'lake', name: lakeName, poiId: lakePoi?.id ?? null }];
+    const label = lakePoi?.name ?? mapLanguages(() => name);
+    return [{ vertexIndex, type: 'lake', name: label, poiId: lakePoi?.id ?? null, lakeName: name }];
   });
 }
 
 /**
- * Returns the first junction with each of `markedTrails` at a vertex that passes `isEligible`:
+ * Returns the first junction with each of `trails` at a vertex that passes `isEligible`:
  * where `path` crosses, joins or leaves it. Trails that meet at one junction share a landmark.
  */
 export function findCrossingLandmarks(
   path: readonly LatLon[],
-  markedTrails: readonly NamedPath[],
+  trails: readonly NamedPath[],
   isEligible: (vertexIndex: number) => boolean,
 ): Landmark[] {
   const namesByVertexIndex = new Map<number, LocalizedText[]>();
-  for (const { name, geometry } of markedTrails) {
+  for (const { name, geometry } of trails) {
     const trailIndex = createPositionIndex(geometry);
     const sharedFlags = path.map(
       (vertex) => trailIndex.findNearest(vertex, MAX_SHARED_VERTEX_DISTANCE_M) !== undefined,
