@@ -11,6 +11,8 @@ interface RecordEditorOptions<Value> {
   collection: StoredCollection<Value>;
   getId(record: Value): string;
   getName(record: Value): string;
+  /** Returns true if both records save the same thing. Defaults to comparing their ids. */
+  isDuplicate?(first: Value, second: Value): boolean;
   /** The accessors of the store field that holds the records. */
   getRecords(): readonly Value[];
   setRecords(records: Value[]): void;
@@ -18,11 +20,12 @@ interface RecordEditorOptions<Value> {
 
 /** The name rules, ordering and undo that every kind of saved record shares. */
 export interface RecordEditor<Value> {
+  collectionKey: string;
   /** Reads the collection once. The edits below wait for it. */
   hydrate(): Promise<void>;
   /** Reads the collection again after a failed read, and adds the records that were missing. */
   reload(): Promise<void>;
-  /** Resolves to the record under its unique name, or to an existing one with the same id. */
+  /** Resolves to the record under its unique name, or to an existing duplicate. */
   addRecord(record: Value): Promise<Value>;
   /** Ignores a `name` that `findNameProblem` rejects. */
   renameRecord(id: string, name: string): Promise<void>;
@@ -36,10 +39,13 @@ export function createRecordEditor<Value extends { name?: string }>({
   collection,
   getId,
   getName,
+  isDuplicate = (first, second) => getId(first) === getId(second),
   getRecords,
   setRecords,
 }: RecordEditorOptions<Value>): RecordEditor<Value> {
   const pendingDeletions = new Map<string, { record: Value; cancel(): void }>();
+  /** Memory is ahead of storage for these records, deleted ones included. */
+  const editedIds = new Set<string>();
   let hydration: Promise<void> | undefined;
 
   function findRecord(id: string): Value | undefined {
@@ -58,6 +64,7 @@ export function createRecordEditor<Value extends { name?: string }>({
     const namedRecord = name === getName(record) ? record : { ...record, name };
     pendingDeletions.get(id)?.cancel();
     pendingDeletions.delete(id);
+    editedIds.add(id);
     setRecords([...otherRecords, namedRecord]);
     void collection.put(services, id, namedRecord);
     return namedRecord;
@@ -65,7 +72,7 @@ export function createRecordEditor<Value extends { name?: string }>({
 
   async function reload(): Promise<void> {
     const storedRecords = await collection.readAll(services);
-    const knownIds = new Set([...getRecords().map(getId), ...pendingDeletions.keys()]);
+    const knownIds = new Set([...getRecords().map(getId), ...editedIds]);
     setRecords([
       ...storedRecords.filter((record) => !knownIds.has(getId(record))),
       ...getRecords(),
@@ -77,13 +84,15 @@ export function createRecordEditor<Value extends { name?: string }>({
   }
 
   return {
+    collectionKey: collection.key,
     hydrate,
     reload,
 
     async addRecord(record) {
       await hydrate();
-      const id = getId(record);
-      return findRecord(id) ?? putRecord(pendingDeletions.get(id)?.record ?? record);
+      const isMatch = (other: Value): boolean => isDuplicate(other, record);
+      const deletedRecords = [...pendingDeletions.values()].map((deletion) => deletion.record);
+      return getRecords().find(isMatch) ?? putRecord(deletedRecords.find(isMatch) ?? record);
     },
 
     async renameRecord(id, name) {
@@ -100,6 +109,7 @@ export function createRecordEditor<Value extends { name?: string }>({
         void collection.remove(services, id);
       }, UNDO_TIMEOUT_MS);
       pendingDeletions.set(id, { record, cancel: () => clearTimeout(timer) });
+      editedIds.add(id);
       setRecords(getOtherRecords(id));
     },
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineStoredCollection } from '@/lib/persistence/defineStoredCollection';
+import { waypointSchema } from '@/lib/routing/waypointSchema';
 
 const nameSchema = z.string().min(1);
 const latLonSchema = z.object({ lat: z.number(), lon: z.number() });
@@ -13,11 +14,6 @@ const savedPlaceSchema = latLonSchema.extend({
   /** Set for a saved POI, whose `ele` is that of its access point. */
   poiId: z.string().optional(),
   createdAt: z.iso.datetime(),
-});
-
-const waypointSchema = latLonSchema.extend({
-  name: z.string().nullable(),
-  shapingPoints: z.array(latLonSchema).optional(),
 });
 
 const savedMeasurementSchema = z.object({

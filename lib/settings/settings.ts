@@ -4,17 +4,21 @@ import { LANGUAGES } from '@/lib/i18n/languages';
 import { MAP_STYLE_IDS } from '@/lib/map/types';
 import { defineStoredValue } from '@/lib/persistence/defineStoredValue';
 
-export interface NumberRange {
+export interface NumberRule {
+  unit: string;
   min: number;
   max: number;
   fractionDigits: number;
 }
 
-/** From a child who walks a trail to the heaviest adult; anything else is a typing error. */
-export const WEIGHT_RANGE_KG: NumberRange = { min: 20, max: 250, fractionDigits: 1 };
+export type NumberSettingKey = 'weightKg' | 'batteryWarnPct';
 
-/** A lower warning would come after power saving has begun; a higher one would show all day. */
-export const BATTERY_WARN_RANGE_PCT: NumberRange = { min: 10, max: 50, fractionDigits: 0 };
+export const NUMBER_RULES: Record<NumberSettingKey, NumberRule> = {
+  // A value outside this range is more likely a typing error than a hiker.
+  weightKg: { unit: 'kg', min: 20, max: 250, fractionDigits: 2 },
+  // A lower warning would come after power saving has begun; a higher one would show all day.
+  batteryWarnPct: { unit: '%', min: 10, max: 50, fractionDigits: 0 },
+};
 
 export const PACE_PRESETS = [
   { name: 'slow', paceKmh: 3.5 },
@@ -26,10 +30,14 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
+function createNumberSchema({ min, max }: NumberRule): z.ZodNumber {
+  return z.number().min(min).max(max);
+}
+
 const settingsSchema = z.object({
-  weightKg: z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max),
+  weightKg: createNumberSchema(NUMBER_RULES.weightKg),
   paceKmh: z.number().positive(),
-  batteryWarnPct: z.number().min(BATTERY_WARN_RANGE_PCT.min).max(BATTERY_WARN_RANGE_PCT.max),
+  batteryWarnPct: createNumberSchema(NUMBER_RULES.batteryWarnPct),
   mapStyle: z.enum(MAP_STYLE_IDS),
   appearance: z.enum(APPEARANCES),
   language: z.enum(LANGUAGE_PREFERENCES),

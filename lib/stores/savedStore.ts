@@ -1,6 +1,7 @@
 import { findTrail } from '@/lib/park/findTrail';
 import { loadParkData } from '@/lib/park/loadParkData';
 import { createRecordEditor, type RecordEditor } from '@/lib/saved/createRecordEditor';
+import { isSameMeasurement, isSamePlace } from '@/lib/saved/recordEquality';
 import {
   type SavedMeasurement,
   type SavedPlace,
@@ -35,6 +36,7 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
     collection: storedPlaces,
     getId: (place) => place.id,
     getName: (place) => place.name,
+    isDuplicate: isSamePlace,
     getRecords: () => get().places,
     setRecords: (places) => set({ places }),
   }),
@@ -44,6 +46,7 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
     collection: storedMeasurements,
     getId: (measurement) => measurement.id,
     getName: (measurement) => measurement.name,
+    isDuplicate: isSameMeasurement,
     getRecords: () => get().measurements,
     setRecords: (measurements) => set({ measurements }),
   }),

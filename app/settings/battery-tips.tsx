@@ -1,0 +1,1 @@
+export { BatteryTipsScreen as default } from '@/components/settings/BatteryTipsScreen';

@@ -1,0 +1,1 @@
+export { BatteryWarningScreen as default } from '@/components/settings/NumberSettingScreen';

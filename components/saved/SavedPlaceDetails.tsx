@@ -1,0 +1,102 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RemainingTimeNote } from '@/components/hike/RemainingTimeNote';
+import { useStartDestination } from '@/components/hike/useStartDestination';
+import { useOpenMeasure } from '@/components/measure/useOpenMeasure';
+import { useHasPass } from '@/components/pass/useHasPass';
+import { PoiRow } from '@/components/pois/PoiRow';
+import { TrailRow } from '@/components/trails/TrailRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListCard } from '@/components/ui/ListCard';
+import { Sheet } from '@/components/ui/Sheet';
+import { StatRow } from '@/components/ui/StatRow';
+import { usePark } from '@/components/ui/usePark';
+import { formatCoordinates } from '@/lib/geo/formatCoordinates';
+import { useFormatter } from '@/lib/i18n/useFormatter';
+import type { CameraTarget, MapOverlay } from '@/lib/map/types';
+import { findPoi } from '@/lib/park/findPoi';
+import { findTrail } from '@/lib/park/findTrail';
+import { getPoiWaypoint } from '@/lib/routing/getPoiWaypoint';
+import type { SavedPlace } from '@/lib/saved/savedRecords';
+import { sheetStore } from '@/lib/stores/sheetStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+
+import { SavedRecordActions } from './SavedRecordActions';
+
+/** Close enough to tell the paths around the place apart. */
+const PLACE_ZOOM = 14.5;
+
+export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElement {
+  const { t } = useTranslation('saved');
+  const { formatDate, formatMetres } = useFormatter();
+  const park = usePark();
+  const hasPass = useHasPass();
+  const startDestination = useStartDestination();
+  const openMeasure = useOpenMeasure();
+  const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
+
+  const { id, name, lat, lon, poiId = null } = place;
+  const poi = poiId ? findPoi(park, poiId) : undefined;
+  const trail = place.trailId ? findTrail(park, place.trailId) : undefined;
+  const destination = useMemo(() => ({ name, lat, lon, poiId }), [name, lat, lon, poiId]);
+  const overlay = useMemo<MapOverlay>(() => ({ pins: [{ lat, lon, label: '' }] }), [lat, lon]);
+  const cameraTarget = useMemo<CameraTarget>(
+    () => ({ type: 'center', center: { lat, lon }, zoom: PLACE_ZOOM }),
+    [lat, lon],
+  );
+  const altitudeStats = poiId
+    ? []
+    : [{ label: t('place.altitude'), value: formatMetres(place.ele) }];
+
+  return (
+    <Sheet
+      eyebrow={t('place.eyebrow')}
+      title={name}
+      subtitle={
+        <AppText variant="support" color="textSecondary">
+          {t('place.savedOn', { date: formatDate(new Date(place.createdAt)) })}
+        </AppText>
+      }
+      headerActions={<SavedRecordActions kind="place" id={id} name={name} />}
+      overlay={overlay}
+      cameraTarget={cameraTarget}
+      actions={
+        <ButtonRow>
+          <Button
+            icon={hasPass ? 'time-outline' : 'lock-closed'}
+            label={t('place.timeToHere')}
+            onPress={() => startDestination(destination)}
+          />
+          <Button
+            variant="secondary"
+            icon="material:ruler"
+            label={t('place.measure')}
+            onPress={() => openMeasure([poi ? getPoiWaypoint(poi) : { name, lat, lon }])}
+          />
+        </ButtonRow>
+      }
+    >
+      <StatRow
+        stats={[
+          { label: t('place.coordinates'), value: formatCoordinates(place) },
+          ...altitudeStats,
+        ]}
+      />
+      <RemainingTimeNote destination={destination} />
+      {(poi || trail) && (
+        <ListCard>
+          {poi && <PoiRow poi={poi} onPress={() => pushSheet({ type: 'poi', poiId: poi.id })} />}
+          {trail && (
+            <TrailRow
+              trail={trail}
+              onPress={() => pushSheet({ type: 'trail', trailId: trail.id })}
+            />
+          )}
+        </ListCard>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import type { LatLon } from '@/lib/geo/types';
+import type { Waypoint } from '@/lib/routing/types';
+
+import type { SavedMeasurementDraft, SavedPlaceDraft } from './savedRecords';
+
+/** A POI matches by id, because a later data build may move it. */
+export function isSamePlace(first: SavedPlaceDraft, second: SavedPlaceDraft): boolean {
+  return first.poiId || second.poiId ? first.poiId === second.poiId : isSamePosition(first, second);
+}
+
+export function isSameMeasurement(
+  first: SavedMeasurementDraft,
+  second: SavedMeasurementDraft,
+): boolean {
+  return isSameSequence(first.waypoints, second.waypoints, isSameWaypoint);
+}
+
+function isSameWaypoint(first: Waypoint, second: Waypoint): boolean {
+  return (
+    isSamePosition(first, second) &&
+    isSameSequence(first.shapingPoints ?? [], second.shapingPoints ?? [], isSamePosition)
+  );
+}
+
+function isSamePosition(first: LatLon, second: LatLon): boolean {
+  return first.lat === second.lat && first.lon === second.lon;
+}
+
+function isSameSequence<Item>(
+  first: readonly Item[],
+  second: readonly Item[],
+  isSameItem: (first: Item, second: Item) => boolean,
+): boolean {
+  return (
+    first.length === second.length && first.every((item, index) => isSameItem(item, second[index]))
+  );
+}
