@@ -11,7 +11,7 @@ interface MapState {
   cursor: LatLon | null;
   /** The latest camera request. Each request is a new object. */
   cameraTarget: CameraTarget | null;
-  /** The height that the open sheet covers, or 0. */
+  /** The height that the open sheet covers, or the tab bar when no sheet is open. */
   sheetHeight: number;
   /** The height that the top bar and its banners cover. */
   topBarHeight: number;

@@ -27,6 +27,8 @@ interface SheetState {
   openSheet(sheet: SheetRoute): void;
   /** Opens `sheet` over the current one. */
   pushSheet(sheet: SheetRoute): void;
+  /** Keeps the sheet of a hike in progress, and replaces the others with `sheet`, if any. */
+  replaceDetailSheets(sheet: SheetRoute | null): void;
   closeSheet(): void;
   closeAllSheets(): void;
 }
@@ -35,10 +37,17 @@ export const sheetStore = defineStore<SheetState>((set) => ({
   stack: [],
   openSheet: (sheet) => set({ stack: [sheet] }),
   pushSheet: (sheet) => set(({ stack }) => ({ stack: [...stack, sheet] })),
+  replaceDetailSheets: (sheet) =>
+    set(({ stack }) => ({ stack: [...stack.filter(isHikeSheet), ...(sheet ? [sheet] : [])] })),
   closeSheet: () => set(({ stack }) => ({ stack: stack.slice(0, -1) })),
   closeAllSheets: () => set({ stack: [] }),
 }));
 
 export function selectTopSheet({ stack }: SheetState): SheetRoute | null {
   return stack.length > 0 ? stack[stack.length - 1] : null;
+}
+
+/** Returns true for a sheet that stays open while the hiker walks. */
+export function isHikeSheet({ type }: SheetRoute): boolean {
+  return type === 'destination' || type === 'follow';
 }

@@ -1,0 +1,19 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with a divider between each pair. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

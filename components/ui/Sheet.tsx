@@ -1,0 +1,166 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { CameraTarget, MapOverlay } from '@/lib/map/types';
+import { sheetStore } from '@/lib/stores/sheetStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+import { RADIUS, SHEET_GUTTER, SPACING } from '@/lib/theme/layout';
+
+import { createThemedStyles } from './createThemedStyles';
+import { Dock } from './Dock';
+import { FULL_INDEX, getSheetStops, HALF_INDEX, PEEK_INDEX } from './getSheetStops';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { useSheetMapEffects } from './useSheetMapEffects';
+
+export interface SheetHandle {
+  /** Lowers the sheet to its header and frames `cameraTarget` again. */
+  collapse(): void;
+}
+
+interface SheetProps extends Omit<SheetHeaderProps, 'onClose'> {
+  children?: ReactNode;
+  /** The docked action row. */
+  actions?: ReactNode;
+  /** What the map draws while this sheet is open. Memoise it. */
+  overlay?: MapOverlay;
+  /** Framed once the sheet is measured, and whenever it changes. Memoise it. */
+  cameraTarget?: CameraTarget | null;
+  /** Defaults to closing the sheet. */
+  onClose?(): void;
+  ref?: Ref<SheetHandle>;
+}
+
+/** The sheet over the map, with peek, half and full stops and a docked action row. */
+export function Sheet({
+  children,
+  actions,
+  overlay,
+  cameraTarget,
+  onClose,
+  ref,
+  ...headerProps
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const screenHeight = useSafeAreaFrame().height;
+  const closeSheet = useAppStore(sheetStore, (state) => state.closeSheet);
+  const [stopIndex, setStopIndex] = useState(HALF_INDEX);
+  const [collapseCount, setCollapseCount] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [dockHeight, setDockHeight] = useState(0);
+
+  const stops = useMemo(
+    () =>
+      getSheetStops({
+        screenHeight,
+        topInset: insets.top,
+        headerHeight,
+        contentHeight,
+        dockHeight,
+      }),
+    [screenHeight, insets.top, headerHeight, contentHeight, dockHeight],
+  );
+  useSheetMapEffects({
+    overlay,
+    cameraTarget,
+    collapseCount,
+    isMeasured: headerHeight > 0 && contentHeight > 0,
+    // The full stop hides the map, so the camera keeps the framing of the half stop.
+    coveredHeight: stops[Math.min(stopIndex, HALF_INDEX)] + dockHeight,
+  });
+
+  useImperativeHandle(ref, () => ({
+    collapse() {
+      setStopIndex(PEEK_INDEX);
+      setCollapseCount((count) => count + 1);
+    },
+  }));
+
+  const isFull = stopIndex === FULL_INDEX;
+  return (
+    <View style={styles.container}>
+      <BottomSheet
+        index={stopIndex}
+        snapPoints={stops}
+        bottomInset={dockHeight}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        // Horizontal drags belong to the elevation profile.
+        activeOffsetY={[-8, 8]}
+        failOffsetX={[-12, 12]}
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        handleComponent={null}
+        backgroundStyle={styles.background}
+        onChange={(index) => setStopIndex(Math.max(index, PEEK_INDEX))}
+      >
+        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <Pressable
+            role="button"
+            aria-label={t(isFull ? 'shrinkSheet' : 'expandSheet')}
+            hitSlop={SPACING.md}
+            onPress={() => setStopIndex(isFull ? HALF_INDEX : stopIndex + 1)}
+            style={styles.handleArea}
+          >
+            <View style={styles.handle} />
+          </Pressable>
+          <SheetHeader {...headerProps} onClose={onClose ?? closeSheet} />
+        </View>
+        <BottomSheetScrollView>
+          <View
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            style={styles.content}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <Dock
+        onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
+        style={[styles.dock, !actions && styles.emptyDock]}
+      >
+        {actions}
+      </Dock>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.14)',
+  },
+  handleArea: { alignSelf: 'center', paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xl },
+  handle: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  content: {
+    paddingHorizontal: SHEET_GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    gap: SPACING.lg,
+  },
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SHEET_GUTTER,
+    backgroundColor: colors.surface,
+  },
+  emptyDock: { paddingTop: 0 },
+}));

@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { toastStore, type Toast } from '@/lib/stores/toastStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/layout';
+
+import { AppText } from './AppText';
+import { createThemedStyles } from './createThemedStyles';
+import { Touchable } from './Touchable';
+
+export function ToastView({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const dismissToast = useAppStore(toastStore, (state) => state.dismissToast);
+  const { id, message, action } = toast;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  return (
+    <View role="alert" style={styles.toast}>
+      <AppText variant="support" color="textInverse" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          onPress={() => {
+            dismissToast(id);
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <AppText variant="supportStrong" color="accentInverse">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surfaceInverse,
+    boxShadow: FLOATING_SHADOW,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '45%',
+    paddingHorizontal: SPACING.lg,
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+
+import { getSheetStops } from '../getSheetStops';
+
+const PHONE = { screenHeight: 800, topInset: 40, headerHeight: 100, dockHeight: 80 };
+
+test('short content fits the half stop', () => {
+  expect(getSheetStops({ ...PHONE, contentHeight: 150 })[1]).toBe(250);
+});
+
+test('long content leaves the map visible at the half stop and clears the status bar at the full stop', () => {
+  expect(getSheetStops({ ...PHONE, contentHeight: 2000 })).toEqual([100, 400, 672]);
+});
+
+test('the stops always increase', () => {
+  const height = fc.nat(2000);
+  const measurements = fc.record({
+    screenHeight: height,
+    topInset: height,
+    headerHeight: height,
+    contentHeight: height,
+    dockHeight: height,
+  });
+  fc.assert(
+    fc.property(measurements, (values) => {
+      const [peek, half, full] = getSheetStops(values);
+      expect(0 < peek && peek < half && half < full).toBe(true);
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,35 @@
+export interface SheetMeasurements {
+  screenHeight: number;
+  topInset: number;
+  /** The handle and the header. */
+  headerHeight: number;
+  contentHeight: number;
+  /** The docked action row, or the bottom inset if there is none. */
+  dockHeight: number;
+}
+
+export const PEEK_INDEX = 0;
+export const HALF_INDEX = 1;
+export const FULL_INDEX = 2;
+
+/** At the half stop, the sheet and its dock leave the rest of the screen to the map. */
+const HALF_SCREEN_FRACTION = 0.6;
+/** The strip of map that stays visible above the full stop. */
+const FULL_TOP_MARGIN = 8;
+
+/** Returns the peek, half and full heights above the dock. They always increase strictly. */
+export function getSheetStops({
+  screenHeight,
+  topInset,
+  headerHeight,
+  contentHeight,
+  dockHeight,
+}: SheetMeasurements): [number, number, number] {
+  const fittedHeight = headerHeight + contentHeight;
+  const maxHalfHeight = screenHeight * HALF_SCREEN_FRACTION - dockHeight;
+  const maxFullHeight = screenHeight - topInset - FULL_TOP_MARGIN - dockHeight;
+  const peek = Math.max(Math.round(headerHeight), 1);
+  const half = Math.max(Math.round(Math.min(fittedHeight, maxHalfHeight)), peek + 1);
+  const full = Math.max(Math.round(Math.min(fittedHeight, maxFullHeight)), half + 1);
+  return [peek, half, full];
+}
