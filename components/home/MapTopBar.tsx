@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BatteryBanner } from '@/components/battery/BatteryBanner';
+import { BatteryChip } from '@/components/battery/BatteryChip';
+import { FollowBanner } from '@/components/follow/FollowBanner';
+import { DestinationBanner } from '@/components/hike/DestinationBanner';
+import { LocationBanner } from '@/components/location/LocationBanner';
+import { LocationReadout } from '@/components/location/LocationReadout';
+import { OfflineBanner } from '@/components/offline/OfflineBanner';
+import { TrialChip } from '@/components/pass/TrialChip';
+import { IconButton } from '@/components/ui/IconButton';
+import { SearchButton } from '@/components/ui/SearchButton';
+import { mapStore } from '@/lib/stores/mapStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+import { SPACING } from '@/lib/theme/layout';
+
+/** Search, battery, Settings and the banners. A detail sheet needs the room, and collapses it. */
+export function MapTopBar({ isExpanded }: { isExpanded: boolean }): ReactElement {
+  const { t } = useTranslation('map');
+  const insets = useSafeAreaInsets();
+  const setTopBarHeight = useAppStore(mapStore, (state) => state.setTopBarHeight);
+  return (
+    <View
+      onLayout={(event) => setTopBarHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}
+    >
+      {isExpanded && (
+        <>
+          <View style={styles.row}>
+            <SearchButton isFloating />
+            <BatteryChip />
+            <IconButton
+              variant="floating"
+              icon="settings-outline"
+              label={t('settings')}
+              onPress={() => router.navigate('/settings')}
+            />
+          </View>
+          <FollowBanner />
+          <DestinationBanner />
+          <BatteryBanner />
+          <LocationBanner />
+          <TrialChip />
+          <OfflineBanner />
+          <LocationReadout />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: SPACING.md,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+});

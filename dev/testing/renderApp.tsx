@@ -1,0 +1,52 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren } from 'react';
+
+import { ServicesContext } from '@/lib/services/ServicesContext';
+import { sheetStore, type SheetRoute } from '@/lib/stores/sheetStore';
+
+import { createFakeServices, type FakeServices } from '../createFakeServices';
+import { grantPass } from './grantPass';
+
+interface RenderOptions {
+  services?: FakeServices;
+  url?: string;
+  hasPass?: boolean;
+  isOnline?: boolean;
+}
+
+/** Advances Jest's fake timers and lets the promises that they resolve settle. */
+export async function advanceTime(durationMs = 0): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the real routes on fakes and fake timers, and waits for the first screen. */
+export async function renderApp({
+  services = createFakeServices(),
+  url = '/',
+  hasPass = false,
+  isOnline,
+}: RenderOptions = {}) {
+  if (hasPass) await grantPass(services);
+  if (isOnline !== undefined) services.network.controls.setState({ isOnline });
+
+  function Wrapper({ children }: PropsWithChildren) {
+    return <ServicesContext.Provider value={services}>{children}</ServicesContext.Provider>;
+  }
+  const view = renderRouter('./app', { initialUrl: url, wrapper: Wrapper });
+  await advanceTime();
+
+  return {
+    services,
+    getPathname: () => view.getPathname(),
+    async openSheet(sheet: SheetRoute): Promise<void> {
+      act(() => sheetStore.getStore(services).getState().openSheet(sheet));
+      await advanceTime();
+    },
+    /** Kills the app and launches it again: the fakes keep their state, the stores do not. */
+    restart(options: Pick<RenderOptions, 'url'> = {}) {
+      view.unmount();
+      jest.clearAllTimers();
+      return renderApp({ ...options, services: { ...services } });
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+
+import type { LatLon } from '@/lib/geo/types';
+import { i18n } from '@/lib/i18n/i18n';
+import type { SheetRoute } from '@/lib/stores/sheetStore';
+
+interface OpenOptions {
+  path?: string;
+  hasPass?: boolean;
+  isOnline?: boolean;
+  /** The clock starts here and runs on. */
+  time?: string;
+}
+
+/** A morning with hours of daylight left. */
+const DEFAULT_TIME = '2027-05-15T09:41:00+03:00';
+const LONG_PRESS_MS = 800;
+/** Sheets and the camera finish their animations within this time. */
+const ANIMATION_MS = 700;
+/** The status bar and home bar of a 390 × 844 phone, and the status bar of a 320 × 568 one. */
+const LARGE_PHONE_INSETS = { top: 47, bottom: 34 };
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
+
+/** Drives the browser preview. */
+export class AppDriver {
+  constructor(
+    private readonly page: Page,
+    private readonly projectName: string,
+    private readonly language: string,
+  ) {}
+
+  async open({
+    path = '/',
+    hasPass = false,
+    isOnline = false,
+    time = DEFAULT_TIME,
+  }: OpenOptions = {}) {
+    const { page } = this;
+    const session = await page.context().newCDPSession(page);
+    const insets = page.viewportSize()!.height > 700 ? LARGE_PHONE_INSETS : SMALL_PHONE_INSETS;
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.clock.setSystemTime(time);
+    await page.goto(path, { timeout: 240_000 });
+    await page.getByRole('button').first().waitFor();
+    if (isOnline) await this.setFake('network', { isOnline });
+    if (hasPass) await page.evaluate(() => window.kaarna.buyPass());
+  }
+
+  async navigate(href: string) {
+    await this.page.evaluate((target) => window.kaarna.navigate(target), href);
+  }
+
+  async openSheet(sheet: SheetRoute) {
+    await this.page.evaluate((route) => window.kaarna.openSheet(route), sheet);
+  }
+
+  async setFake(name: string, state: Record<string, unknown>) {
+    await this.page.evaluate(
+      ([fakeName, fakeState]) => window.kaarna.fakes[fakeName].controls.setState(fakeState),
+      [name, state] as const,
+    );
+  }
+
+  async waitForMap() {
+    await this.page.waitForTimeout(ANIMATION_MS);
+    await this.page.waitForFunction(
+      () => window.kaarnaMap?.loaded() && !window.kaarnaMap.isMoving(),
+      null,
+      { timeout: 90_000 },
+    );
+  }
+
+  /** Presses the map at `position`, which must be visible. */
+  async pressMap(position: LatLon, { isLong = false } = {}) {
+    await this.waitForMap();
+    const { x, y } = await this.page.evaluate(({ lat, lon }) => {
+      const point = window.kaarnaMap.project([lon, lat]);
+      const canvasBox = window.kaarnaMap.getCanvas().getBoundingClientRect();
+      return { x: canvasBox.x + point.x, y: canvasBox.y + point.y };
+    }, position);
+    await this.page.mouse.click(x, y, { delay: isLong ? LONG_PRESS_MS : 0 });
+  }
+
+  translate(key: string, values: Record<string, unknown> = {}): string {
+    return i18n.t(key, { ...values, lng: this.language });
+  }
+
+  async capture(name: string) {
+    const isMapVisible = await this.page.locator('.maplibregl-canvas').isVisible();
+    if (isMapVisible) await this.waitForMap();
+    await this.page.waitForTimeout(ANIMATION_MS);
+    await this.page.screenshot({ path: `screenshots/${this.projectName}/${name}.png` });
+  }
+}
