@@ -1,0 +1,87 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { LineChart, type LineChartProps } from 'react-native-chart-kit/v2';
+
+import { useFormatter } from '@/lib/i18n/useFormatter';
+import { FONTS } from '@/lib/theme/typography';
+import { useTheme } from '@/lib/theme/useTheme';
+import type { Profile, ProfileSample } from '@/lib/trails/sampleProfile';
+
+interface ProfileChartProps {
+  profile: Profile;
+  width: number;
+  height: number;
+  selectedIndex: number | undefined;
+  /** `x` is the sample's horizontal position in the chart. */
+  onScrub(index: number, x: number): void;
+}
+
+export const ProfileChart = memo(function ProfileChart({
+  profile,
+  width,
+  height,
+  selectedIndex,
+  onScrub,
+}: ProfileChartProps): ReactElement {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+
+  const chartOptions = useMemo((): Omit<LineChartProps<ProfileSample>, 'width' | 'height'> => {
+    const { samples, tickStepM, lengthM, elevationDomain } = profile;
+    const tickLabels = Array.from({ length: Math.floor(lengthM / tickStepM) + 1 }, (_, index) =>
+      tickStepM < 500
+        ? formatter.formatMetres(index * tickStepM)
+        : `${formatter.formatNumber((index * tickStepM) / 1000, tickStepM < 1000 ? 1 : 0)} km`,
+    );
+    return {
+      data: samples,
+      xKey: 'distanceM',
+      series: [
+        {
+          yKey: 'ele',
+          color: colors.accentText,
+          strokeWidth: 2,
+          area: true,
+          areaFill: {
+            fromColor: colors.accentFill,
+            toColor: colors.accentFill,
+            fromOpacity: 0.35,
+            toOpacity: 0.03,
+          },
+        },
+      ],
+      yDomain: elevationDomain,
+      // The chart drops repeated labels, so each label stays only on the first sample of its tick.
+      formatXLabel: (distanceM) => tickLabels[Math.floor(Number(distanceM) / tickStepM)],
+      formatYLabel: formatter.formatMetres,
+      showDots: false,
+      showHorizontalGridLines: true,
+      legend: false,
+      tooltip: false,
+      crosshair: { color: colors.textPrimary, strokeWidth: 1, opacity: 1 },
+      activeDot: { radius: 5, fill: colors.textPrimary, stroke: colors.surface, strokeWidth: 2 },
+      theme: {
+        background: 'transparent',
+        plotBackground: 'transparent',
+        grid: colors.border,
+        axis: colors.border,
+        text: colors.textMuted,
+        mutedText: colors.textMuted,
+        typography: { fontFamily: FONTS.medium, axisLabelSize: 10 },
+      },
+    };
+  }, [profile, colors, formatter]);
+
+  return (
+    <LineChart
+      {...chartOptions}
+      width={width}
+      height={height}
+      selectedIndex={selectedIndex}
+      interaction={{
+        mode: 'scrub',
+        deselectOnOutsidePress: false,
+        onSelect: ({ index, position }) => onScrub(index, position.x),
+      }}
+    />
+  );
+});
