@@ -1,0 +1,1 @@
+export { GettingThereScreen as default } from '@/components/gettingThere/GettingThereScreen';

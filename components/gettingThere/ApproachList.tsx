@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { estimateMovingMinutes } from '@/lib/estimates/estimateMovingMinutes';
+import type { LatLon, PathMetrics } from '@/lib/geo/types';
+import { useFormatter } from '@/lib/i18n/useFormatter';
+import type { Poi } from '@/lib/park/types';
+import { settingsStore } from '@/lib/stores/settingsStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+
+import { ParkingRow } from './ParkingRow';
+import { StopRow } from './StopRow';
+import { useApproaches } from './useApproaches';
+
+interface ApproachListProps {
+  destination: LatLon;
+  onPressPoi(poi: Poi): void;
+}
+
+/** A shorter walk is part of the same site. */
+const MIN_WALK_DISTANCE_M = 100;
+
+/** The parking place and the stops nearest to `destination`, with the walk from each. */
+export function ApproachList({ destination, onPressPoi }: ApproachListProps): ReactElement {
+  const { t } = useTranslation('gettingThere');
+  const { formatDistance, formatMovingTime } = useFormatter();
+  const paceKmh = useAppStore(settingsStore, (state) => state.settings.paceKmh);
+
+  function describeWalk(walk: PathMetrics): string {
+    if (walk.distanceM < MIN_WALK_DISTANCE_M) return t('rightThere');
+    return t('walk', {
+      distance: formatDistance(walk.distanceM),
+      time: formatMovingTime(estimateMovingMinutes(walk, paceKmh)),
+    });
+  }
+
+  return (
+    <ListCard>
+      {useApproaches(destination).map(({ poi, walk }) =>
+        poi.transitStop ? (
+          <StopRow
+            key={poi.id}
+            stop={poi}
+            detail={describeWalk(walk)}
+            onPress={() => onPressPoi(poi)}
+          />
+        ) : (
+          <ParkingRow
+            key={poi.id}
+            parking={poi}
+            subtitle={describeWalk(walk)}
+            onPress={() => onPressPoi(poi)}
+          />
+        ),
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,38 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ParkThumbnail } from '@/components/map/ParkThumbnail';
+import { Card } from '@/components/ui/Card';
+import { usePark } from '@/components/ui/usePark';
+import { getBounds } from '@/lib/geo/getBounds';
+import { getDistanceM } from '@/lib/geo/getDistanceM';
+import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
+import type { Poi } from '@/lib/park/types';
+
+import { StopRow } from './StopRow';
+
+/** The picture shows the stops and parking places within an hour's walk of the gateway. */
+const PICTURE_RADIUS_M = 3000;
+
+export function GatewayCard({ gateway, onPress }: { gateway: Poi; onPress(): void }): ReactElement {
+  const park = usePark();
+  const picture = useMemo(() => {
+    const pois = park.pois.filter(
+      (poi) =>
+        (poi.category === 'parking' || poi.transitStop) &&
+        getDistanceM(poi, gateway) <= PICTURE_RADIUS_M,
+    );
+    const lines = park.trails
+      .filter(isMarkedTrail)
+      .map(({ geometry, colour }) => ({ path: geometry, colour }));
+    return { pois, lines, bounds: getBounds(pois) };
+  }, [park, gateway]);
+  return (
+    <Card>
+      <ParkThumbnail {...picture} style={styles.picture} />
+      <StopRow isPrimary stop={gateway} onPress={onPress} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { height: 150 } });

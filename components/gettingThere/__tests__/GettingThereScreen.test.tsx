@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { findPoi } from '@/lib/park/findPoi';
+import { loadParkData } from '@/lib/park/loadParkData';
+
+const park = loadParkData();
+const parking = findPoi(park, 'haukkalampi-parking');
+const gateway = findPoi(park, 'haltia-bus-stop');
+const gatewaySegment = encodeURIComponent(`${gateway.name}::${gateway.lat},${gateway.lon}`);
+
+async function pressButton(name: string, { shouldFail = false } = {}) {
+  const { services } = await renderApp({ url: '/getting-there', isOnline: true });
+  services.links.controls.setState({ shouldFail });
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+  return services.links.controls.getState().openedUrls;
+}
+
+test('acceptance 12: Drive opens the maps app with the coordinates of the parking place', async () => {
+  expect(await pressButton(`Drive: ${parking.name}`)).toEqual([
+    `https://maps.apple.com/?daddr=${parking.lat},${parking.lon}&dirflg=d`,
+  ]);
+});
+
+test('"Transit directions" opens the planner with the stop as the destination', async () => {
+  expect(await pressButton(`Transit directions: ${gateway.name}`)).toEqual([
+    `https://reittiopas.hsl.fi/en/etusivu/-/${gatewaySegment}`,
+  ]);
+});
+
+test('"Buses from here" opens the planner with the stop as the origin', async () => {
+  expect(await pressButton(`Buses from here: ${gateway.name}`)).toEqual([
+    `https://reittiopas.hsl.fi/en/etusivu/${gatewaySegment}/-`,
+  ]);
+});
+
+test('a link that fails to open says so', async () => {
+  await pressButton(`Drive: ${parking.name}`, { shouldFail: true });
+  expect(screen.getByText("Couldn't open a maps app")).toBeOnTheScreen();
+});
+
+test.each([`Drive: ${parking.name}`, `Transit directions: ${gateway.name}`])(
+  'offline, "%s" is disabled and says "Needs internet"',
+  async (name) => {
+    await renderApp({ url: '/getting-there' });
+    expect(screen.getByRole('button', { name: `${name}, Needs internet` })).toBeDisabled();
+  },
+);
+
+test('every parking place is listed', async () => {
+  await renderApp({ url: '/getting-there' });
+  const parkingCount = park.pois.filter(({ category }) => category === 'parking').length;
+  expect(screen.getAllByLabelText(/^Drive: /)).toHaveLength(parkingCount);
+});
+
+test('Kattila and Högbacka warn of seasonal service and name a stop on line 245', async () => {
+  await renderApp({ url: '/getting-there' });
+  expect(screen.getAllByText(/may be seasonal\. The nearest stop on line 245 is /)).toHaveLength(2);
+});
+
+test('a poiId puts its closest parking place and stop first', async () => {
+  await renderApp({ url: '/getting-there?poiId=mustalampi-campfire' });
+  expect(screen.getByText(/^Closest to Mustalampi/)).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^Drive: /)[0]).toHaveAccessibleName(/Haukkalampi/);
+});

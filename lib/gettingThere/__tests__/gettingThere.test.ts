@@ -1,0 +1,43 @@
+import { findPoi } from '@/lib/park/findPoi';
+import { loadParkData } from '@/lib/park/loadParkData';
+import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
+
+import { findApproaches } from '../findApproaches';
+import { findTrailsFromParking } from '../findTrailsFromParking';
+
+const park = loadParkData();
+const getApproaches = (position) => findApproaches(getRoutingEngine(), park.pois, position);
+const getTrailIds = (poiId) =>
+  findTrailsFromParking(park, findPoi(park, poiId)).map(({ id }) => id);
+
+test("Haukkalampi's parking lists its three marked loops", () => {
+  expect(getTrailIds('haukkalampi-parking')).toEqual(
+    expect.arrayContaining(['haukankierros', 'korpinkierros', 'punarinnankierros']),
+  );
+});
+
+test('a loop is listed at a second trailhead that it passes', () => {
+  expect(getTrailIds('siikaniemi-parking')).toContain('korpinkierros');
+});
+
+test("every trail's start has a parking place and a stop that is not seasonal", () => {
+  const unreachableTrails = park.trails.filter(({ geometry }) => {
+    const pois = getApproaches(geometry[0]).map(({ poi }) => poi);
+    return pois[0]?.category !== 'parking' || pois.at(-1).transitStop?.isSeasonal !== false;
+  });
+  expect(unreachableTrails.map(({ id }) => id)).toEqual([]);
+});
+
+test('a seasonal stop is followed by a stop on line 245', () => {
+  const [, seasonal, alternative] = getApproaches(findPoi(park, 'kattila-bus-stop').accessPoint);
+  expect(seasonal.poi.id).toBe('kattila-bus-stop');
+  expect(alternative.poi.transitStop.lines).toContain('245');
+});
+
+test('the walk is measured from the stop towards the destination', () => {
+  const destination = findPoi(park, 'mustalampi-campfire').accessPoint;
+  const { poi, walk } = getApproaches(destination).at(-1);
+  expect(walk.ascentM).toBeCloseTo(
+    getRoutingEngine().measureRoute(poi.accessPoint, destination).ascentM,
+  );
+});
