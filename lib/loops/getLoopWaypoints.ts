@@ -1,26 +1,13 @@
 import { findSegmentIndex, getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
-import type { ParkData, PoiCategory } from '@/lib/park/types';
-import { findPoisAlongPath, type PoiAlongPath } from '@/lib/routing/findPoisAlongPath';
+import type { ParkData } from '@/lib/park/types';
 import { findShapingPoints } from '@/lib/routing/findShapingPoints';
 import type { RoutingEngine, Waypoint } from '@/lib/routing/types';
 
+import { findLoopHighlights } from './findLoopHighlights';
 import type { Loop } from './types';
 
 /** One waypoint in each third of the loop, so that an edit changes only a part of it. */
 const SECTION_COUNT = 3;
-/** A POI this close to the start along the loop is part of the trailhead. */
-const TRAILHEAD_DISTANCE_M = 150;
-const ACCESS_CATEGORIES: readonly PoiCategory[] = ['parking', 'transit'];
-
-/** Returns the POIs that `loop` passes on the way, without those at its start and access points. */
-export function findLoopHighlights(park: ParkData, { route }: Loop): PoiAlongPath[] {
-  return findPoisAlongPath(park, route.geometry).filter(
-    ({ poi, distanceFromStartM }) =>
-      !ACCESS_CATEGORIES.includes(poi.category) &&
-      distanceFromStartM > TRAILHEAD_DISTANCE_M &&
-      distanceFromStartM < route.distanceM - TRAILHEAD_DISTANCE_M,
-  );
-}
 
 /** Returns waypoints for which `measureWaypoints` gives exactly the route of `loop`. */
 export function getLoopWaypoints(
@@ -32,11 +19,7 @@ export function getLoopWaypoints(
   const { geometry, distanceM } = loop.route;
   const distancesM = getCumulativeDistancesM(geometry);
   const sectionLengthM = distanceM / SECTION_COUNT;
-  const highlights = findLoopHighlights(park, loop).sort(
-    (first, second) =>
-      Number(second.poi === loop.featurePoi) - Number(first.poi === loop.featurePoi) ||
-      first.poi.rank - second.poi.rank,
-  );
+  const highlights = findLoopHighlights(park, loop);
 
   const innerVertices = Array.from({ length: SECTION_COUNT }, (_, sectionIndex) => {
     const highlight = highlights.find(

@@ -42,6 +42,7 @@ function resetChangedLegs(previousSlots: WaypointSlots, nextSlots: WaypointSlots
 }
 
 export function setSlot(slots: WaypointSlots, index: number, slot: Waypoint | null): WaypointSlots {
+  if (slots[index] === slot) return slots;
   return resetChangedLegs(
     slots,
     slots.map((current, slotIndex) => (slotIndex === index ? slot : current)),

@@ -1,0 +1,1 @@
+export { PickWaypointScreen as default } from '@/components/measure/PickWaypointScreen';

@@ -1,0 +1,1 @@
+export { SuggestLoopScreen as default } from '@/components/loops/SuggestLoopScreen';

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ElevationProfile } from '@/components/trails/ElevationProfile';
+import { RouteStats } from '@/components/trails/RouteStats';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { getRouteCameraTarget } from '@/lib/measure/getRouteCameraTarget';
+import { getRouteOverlay } from '@/lib/measure/getRouteOverlay';
+import { measureSlots } from '@/lib/measure/measureSlots';
+import { getFilledWaypoints, MIN_WAYPOINT_COUNT } from '@/lib/measure/waypointSlots';
+import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
+import { measureStore } from '@/lib/stores/measureStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+
+import { ExtendRouteButtons } from './ExtendRouteButtons';
+import { MeasureActions } from './MeasureActions';
+import { MeasureHeaderActions } from './MeasureHeaderActions';
+import { MeasureMessage } from './MeasureMessage';
+import { openWaypointPicker } from './openWaypointPicker';
+import { RouteDetails } from './RouteDetails';
+import { useMeasureMapPress } from './useMeasureMapPress';
+import { useWaypointNames } from './useWaypointNames';
+import { WaypointRow } from './WaypointRow';
+import { WaypointTimeline } from './WaypointTimeline';
+
+const MINI_PROFILE_HEIGHT = 92;
+
+/** The Measure sheet with the pass. Two waypoints show as an A and B card, more as a timeline. */
+export function MeasureEditor(): ReactElement {
+  const { t } = useTranslation('measure');
+  const { getRouteName } = useWaypointNames();
+  const slots = useAppStore(measureStore, (state) => state.slots);
+  const pressOutcome = useMeasureMapPress(slots);
+  const { route, legsBySlot, failure } = useMemo(
+    () => measureSlots(getRoutingEngine(), slots),
+    [slots],
+  );
+  const overlay = useMemo(() => getRouteOverlay(slots, route), [slots, route]);
+
+  const waypoints = getFilledWaypoints(slots);
+  const isTwoPoint = slots.length === MIN_WAYPOINT_COUNT;
+  // The map stays still while the hiker picks points on it, except to frame a finished A to B.
+  const isCameraHeld =
+    pressOutcome !== null && !(pressOutcome === 'applied' && isTwoPoint && route);
+  const cameraTarget = useMemo(
+    () => (isCameraHeld ? null : getRouteCameraTarget(slots, route)),
+    [isCameraHeld, slots, route],
+  );
+  const walkableRoute = route && route.distanceM > 0 ? route : null;
+
+  return (
+    <Sheet
+      title={t('title')}
+      headerActions={<MeasureHeaderActions />}
+      overlay={overlay}
+      cameraTarget={cameraTarget}
+      actions={waypoints.length > 0 && <MeasureActions slots={slots} route={walkableRoute} />}
+    >
+      <MeasureMessage slots={slots} failure={failure} pressOutcome={pressOutcome} />
+      {isTwoPoint && (
+        <ListCard>
+          {slots.map((_, index) => (
+            <WaypointRow
+              key={index}
+              slots={slots}
+              index={index}
+              endIcon="chevron-forward"
+              onPress={() => openWaypointPicker(index)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {route && <RouteStats metrics={route} />}
+      {walkableRoute && (
+        <ElevationProfile path={walkableRoute.geometry} height={MINI_PROFILE_HEIGHT} />
+      )}
+      {!isTwoPoint && <WaypointTimeline isEditable slots={slots} legsBySlot={legsBySlot} />}
+      {route && <ExtendRouteButtons />}
+      {walkableRoute && (
+        <RouteDetails name={getRouteName(slots)} route={walkableRoute} waypoints={waypoints} />
+      )}
+      {waypoints.length !== 1 && (
+        <Card>
+          <ListRow
+            title={t('suggestLoop')}
+            subtitle={t('suggestLoopDetail')}
+            leading={<IconTile icon="material:map-marker-path" />}
+            onPress={() => router.navigate('/suggest-loop')}
+          />
+        </Card>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FollowButton } from '@/components/follow/FollowButton';
+import { ExportGpxButton } from '@/components/gpx/ExportGpxButton';
+import { LatestStartNote } from '@/components/hike/LatestStartNote';
+import { PoiIcon } from '@/components/trails/PoiIcon';
+import { useMovingMinutes } from '@/components/trails/useMovingMinutes';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { usePark } from '@/components/ui/usePark';
+import { useFormatter } from '@/lib/i18n/useFormatter';
+import { findPoisAlongPath } from '@/lib/routing/findPoisAlongPath';
+import type { Route, Waypoint } from '@/lib/routing/types';
+import { sheetStore } from '@/lib/stores/sheetStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+
+import { SurfaceBar } from './SurfaceBar';
+
+interface RouteDetailsProps {
+  name: string;
+  route: Route;
+  waypoints: Waypoint[];
+}
+
+/** What a hiker needs once a route is planned: Follow, export, daylight, surfaces and POIs. */
+export function RouteDetails({ name, route, waypoints }: RouteDetailsProps): ReactElement {
+  const { t } = useTranslation('measure');
+  const { formatKilometres } = useFormatter();
+  const park = usePark();
+  const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
+  const movingMinutes = useMovingMinutes(route);
+  const passedPois = useMemo(() => findPoisAlongPath(park, route.geometry), [park, route]);
+  return (
+    <>
+      <ButtonRow>
+        <FollowButton name={name} path={route.geometry} />
+        <ExportGpxButton name={name} path={route.geometry} waypoints={waypoints} />
+      </ButtonRow>
+      <LatestStartNote movingMinutes={movingMinutes} />
+      <Section title={t('surfaces.title')}>
+        <SurfaceBar route={route} />
+      </Section>
+      {passedPois.length > 0 && (
+        <Section title={t('placesPassed')}>
+          <View>
+            {passedPois.map(({ poi, distanceFromStartM }) => (
+              <ListRow
+                key={poi.id}
+                isFlush
+                title={poi.name}
+                value={formatKilometres(distanceFromStartM)}
+                leading={<PoiIcon category={poi.category} size={30} />}
+                onPress={() => pushSheet({ type: 'poi', poiId: poi.id })}
+              />
+            ))}
+          </View>
+        </Section>
+      )}
+    </>
+  );
+}
