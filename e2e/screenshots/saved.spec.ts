@@ -1,0 +1,56 @@
+import format1Records from '@/dev/testing/storageFormat1.json';
+
+import { expect, test } from '../support/fixtures';
+import { seedStorage } from '../support/seedStorage';
+
+const SAVED_RECORDS = Object.fromEntries(
+  Object.entries(format1Records).filter(([key]) => /^kaarna\/(saved|imported)/.test(key)),
+);
+
+test('saved records', async ({ app, page }) => {
+  const getButton = (key: string, values?: Record<string, string>) =>
+    page.getByRole('button', { name: app.translate(`saved:${key}`, values), exact: true });
+  await seedStorage(page, SAVED_RECORDS);
+  await app.open({ path: '/saved' });
+  await app.capture('saved-list');
+
+  await getButton('optionsFor', { name: 'Eväspaikka' }).click();
+  await app.capture('saved-options');
+  await getButton('rename').click();
+  await page.getByRole('textbox').fill('');
+  await getButton('field.save').click();
+  await app.capture('saved-rename-error');
+
+  await app.setFake('storage', { isWriteFailing: true });
+  await page.getByRole('textbox').fill('Lunch rock above the lake, where we saw the woodpecker');
+  await getButton('field.save').click();
+  await app.capture('saved-write-failed');
+  await app.setFake('storage', { isWriteFailing: false });
+  await page
+    .getByRole('button', { name: app.translate('common:tryAgain') })
+    .last()
+    .click();
+
+  await getButton('optionsFor', { name: 'Haukankierros' }).click();
+  await getButton('delete').click();
+  await app.capture('saved-undo');
+
+  await page.getByRole('button', { name: /^Lunch rock/ }).click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await app.capture('saved-place-sheet');
+});
+
+test('nothing saved', async ({ app }) => {
+  await app.open({ path: '/saved' });
+  await app.capture('saved-empty');
+});
+
+test('records that cannot be shown', async ({ app, page }) => {
+  await seedStorage(page, {
+    ...SAVED_RECORDS,
+    'kaarna/savedPlaces/damaged': { version: 1 },
+    'kaarna/savedTrails/newer': { version: 2 },
+  });
+  await app.open({ path: '/saved' });
+  await app.capture('saved-unreadable');
+});
