@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { Touchable } from '@/components/ui/Touchable';
+import { useServices } from '@/lib/services/ServicesContext';
+import { mapStore } from '@/lib/stores/mapStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+import { viewportStore } from '@/lib/stores/viewportStore';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/layout';
+import { useTheme } from '@/lib/theme/useTheme';
+
+/** The height that the compass needs above the map's other buttons. */
+const MIN_FREE_HEIGHT = 380;
+
+/** Points north, and turns the map north up when pressed. On a small map it shows only off north. */
+export function Compass(): ReactElement | null {
+  const { t } = useTranslation('legend');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const services = useServices();
+  const { height } = useSafeAreaFrame();
+  const hasRoom = useAppStore(
+    mapStore,
+    (state) => height - state.topBarHeight - state.sheetHeight >= MIN_FREE_HEIGHT,
+  );
+  const bearingDeg = useAppStore(viewportStore, (state) => Math.round(state.bearingDeg) % 360);
+  const isTilted = useAppStore(viewportStore, (state) => state.pitchDeg > 1);
+
+  function resetOrientation(): void {
+    const { center } = viewportStore.getStore(services).getState();
+    mapStore
+      .getStore(services)
+      .getState()
+      .moveCamera({ type: 'center', center, bearingDeg: 0, pitchDeg: 0 });
+  }
+
+  if (!hasRoom && bearingDeg === 0 && !isTilted) return null;
+  return (
+    <Touchable aria-label={t('compass')} onPress={resetOrientation} style={styles.button}>
+      <View style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
+        <Svg width={28} height={28} viewBox="-14 -14 28 28">
+          <Path d="M0 -13 L5 0 H-5 Z" fill={colors.accentFill} />
+          <Path d="M0 13 L5 0 H-5 Z" fill={colors.textMuted} opacity={0.55} />
+          <Path d="M-2 0 a2 2 0 1 0 4 0 a2 2 0 1 0 -4 0" fill={colors.surface} />
+        </Svg>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));
