@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createParkLoader } from '@/lib/park/createParkLoader';
 import { buildPark } from './buildPark';
+import { buildMapAssets } from './map/buildMapAssets';
 import { formatReport } from './output/formatReport';
 import { replaceDirectory } from './output/replaceDirectory';
 import { readSources } from './sources/readSources';
@@ -28,6 +29,7 @@ async function buildParkAssets(): Promise<void> {
     }
     const outputDirectory = join(stagingDirectory, 'map');
     await mkdir(outputDirectory);
+    await buildMapAssets({ sources, park, outputDirectory });
   });
   console.log(formatReport(park, built));
 }

@@ -1,7 +1,7 @@
+import type { GraphEdge, ParkData } from '@/lib/park/types';
 import { formatLatLon } from '../geometry/positions';
 import type { BuiltPark } from '../buildPark';
 import { sumLengthsM } from '../network/adjacency';
-import type { GraphEdge, ParkData } from '@/lib/park/types';
 
 function formatTotalKm(edges: readonly GraphEdge[]): string {
   return `${(sumLengthsM(edges) / 1000).toFixed(1)} km`;

@@ -1,6 +1,8 @@
 import { join } from 'node:path';
+import { bbox } from '@turf/turf';
 import type { Feature, MultiPolygon } from 'geojson';
 import type { z } from 'zod';
+import type { Bounds } from '@/lib/geo/types';
 import type { ElevationModel } from './elevationModel';
 import { readElevationModel } from './readElevationModel';
 import { readJsonFile } from './readJsonFile';
@@ -26,18 +28,20 @@ export interface Sources {
 export async function readSources(sourceDirectory: string): Promise<Sources> {
   const readSource = <Output>(fileName: string, schema: z.ZodType<Output>): Promise<Output> =>
     readJsonFile(join(sourceDirectory, fileName), schema);
+  const [boundary] = (await readSource('park-boundary.geojson', schemas.boundarySchema)).features;
+  const parkBounds = bbox(boundary) as Bounds;
   return {
+    boundary,
     ways: await readSource('osm-ways.geojson', schemas.waysSchema),
     areas: await readSource('osm-areas.geojson', schemas.areasSchema),
     waterways: await readSource('osm-waterways.geojson', schemas.waterwaysSchema),
     points: await readSource('osm-points.geojson', schemas.pointsSchema),
     restSites: await readSource('osm-rest-sites.geojson', schemas.restSitesSchema),
     markedRoutes: await readSource('marked-routes.geojson', schemas.markedRoutesSchema),
-    boundary: (await readSource('park-boundary.geojson', schemas.boundarySchema)).features[0],
     transitStops: await readSource('hsl-stops.geojson', schemas.transitStopsSchema),
     natureSites: await readSource('espoo-nature-sites.geojson', schemas.natureSitesSchema),
     facilities: await readSource('luontoon-facilities.geojson', schemas.facilitiesSchema),
     facts: await readSource('facts.json', schemas.factsSchema),
-    elevation: await readElevationModel(join(sourceDirectory, 'elevation.tif')),
+    elevation: await readElevationModel(join(sourceDirectory, 'elevation.tif'), parkBounds),
   };
 }
