@@ -9,8 +9,13 @@ import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import type { TileProviderId } from '@/lib/tiles/tileProviders';
 
+interface DeleteAreaButtonProps {
+  areaId: TileProviderId;
+  isDisabled: boolean;
+}
+
 /** Asks first, because a deleted area cannot be downloaded again without a connection. */
-export function DeleteAreaButton({ areaId }: { areaId: TileProviderId }): ReactElement {
+export function DeleteAreaButton({ areaId, isDisabled }: DeleteAreaButtonProps): ReactElement {
   const { t } = useTranslation('offline');
   const [step, setStep] = useState<'idle' | 'confirming' | 'deleting'>('idle');
   const deleteArea = useAppStore(offlineAreaStore, (state) => state.deleteArea);
@@ -23,12 +28,13 @@ export function DeleteAreaButton({ areaId }: { areaId: TileProviderId }): ReactE
     showToast({ message: t('deleteFailed') });
   }
 
-  if (step === 'idle') {
+  if (step === 'idle' || isDisabled) {
     return (
       <Button
         variant="secondary"
         isCompact
         icon="trash-outline"
+        isDisabled={isDisabled}
         label={t('delete')}
         accessibilityLabel={`${t('delete')}: ${t(`areas.${areaId}.name`)}`}
         onPress={() => setStep('confirming')}

@@ -22,10 +22,17 @@ import { useFormatBytes } from './useFormatBytes';
 
 interface OfflineAreaCardProps {
   styleId: MapStyleId;
-  canDownload: boolean;
+  /** A requirement of a download is not met. */
+  isBlocked: boolean;
+  /** A download is running. A deletion would clear cached tiles that it has already counted. */
+  isBusy: boolean;
 }
 
-export function OfflineAreaCard({ styleId, canDownload }: OfflineAreaCardProps): ReactElement {
+export function OfflineAreaCard({
+  styleId,
+  isBlocked,
+  isBusy,
+}: OfflineAreaCardProps): ReactElement {
   const { t } = useTranslation('offline');
   const { formatDate } = useFormatter();
   const formatBytes = useFormatBytes();
@@ -43,7 +50,7 @@ export function OfflineAreaCard({ styleId, canDownload }: OfflineAreaCardProps):
         icon="cloud-download-outline"
         label={label}
         accessibilityLabel={`${label}: ${name}`}
-        isDisabled={!canDownload}
+        isDisabled={isBlocked || isBusy}
         onPress={() => void startDownload(styleId)}
       />
     );
@@ -71,7 +78,7 @@ export function OfflineAreaCard({ styleId, canDownload }: OfflineAreaCardProps):
       </View>
       {!area && renderDownloadButton(t('download'))}
       {area?.status === 'downloading' && <DownloadProgress />}
-      {area?.status === 'ready' && <DeleteAreaButton areaId={id} />}
+      {area?.status === 'ready' && <DeleteAreaButton areaId={id} isDisabled={isBusy} />}
       {area?.failure && (
         <>
           <Note tone="error" icon="alert-circle-outline" text={t(`failures.${area.failure}`)} />
@@ -81,6 +88,7 @@ export function OfflineAreaCard({ styleId, canDownload }: OfflineAreaCardProps):
               isCompact
               label={t('discard')}
               accessibilityLabel={`${t('discard')}: ${name}`}
+              isDisabled={isBusy}
               onPress={() => void deleteArea(id)}
             />
             {renderDownloadButton(t('retry'))}

@@ -31,8 +31,7 @@ export function OfflineAreaScreen(): ReactElement {
   }, [areas, isForeground, refreshFreeBytes]);
 
   const blocker = getDownloadBlocker({ hasPass, isOnline, freeBytes });
-  const isDownloading = Object.values(areas).some((area) => area?.status === 'downloading');
-  const canDownload = blocker === null && !isDownloading;
+  const isBusy = Object.values(areas).some((area) => area?.status === 'downloading');
 
   return (
     <Screen title={t('title')}>
@@ -41,8 +40,8 @@ export function OfflineAreaScreen(): ReactElement {
           {t('intro')}
         </AppText>
         {blocker && <DownloadBlockerNote blocker={blocker} />}
-        <OfflineAreaCard styleId="topo" canDownload={canDownload} />
-        <OfflineAreaCard styleId="satellite" canDownload={canDownload} />
+        <OfflineAreaCard styleId="topo" isBlocked={blocker !== null} isBusy={isBusy} />
+        <OfflineAreaCard styleId="satellite" isBlocked={blocker !== null} isBusy={isBusy} />
         {freeBytes !== null && (
           <AppText variant="caption" color="textMuted" style={styles.footer}>
             {t('freeSpace', { size: formatBytes(freeBytes) })}

@@ -1,24 +1,19 @@
 import { useEffect } from 'react';
 
-import { getNextCheckDelayMs } from '@/lib/entitlement/trialTime';
 import { useIsForeground } from '@/lib/stores/deviceStore';
 import { entitlementStore } from '@/lib/stores/entitlementStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
-/** Checks a running trial on each return to the foreground, every minute, and at its expiry. */
+/** Runs the clock during a trial. Timers pause in the background, so each return restarts it. */
 export function useTrialClock(): void {
   const isForeground = useIsForeground();
-  const entitlement = useAppStore(entitlementStore, (state) => state.entitlement);
-  const checkTrial = useAppStore(entitlementStore, (state) => state.checkTrial);
+  const isTrialRunning = useAppStore(
+    entitlementStore,
+    (state) => state.entitlement.state === 'trial',
+  );
+  const startTrialClock = useAppStore(entitlementStore, (state) => state.startTrialClock);
 
   useEffect(() => {
-    if (isForeground) void checkTrial();
-  }, [isForeground, checkTrial]);
-
-  // Each check replaces `entitlement`, which schedules the next one.
-  useEffect(() => {
-    if (entitlement.state !== 'trial') return;
-    const timer = setTimeout(() => void checkTrial(), getNextCheckDelayMs(entitlement));
-    return () => clearTimeout(timer);
-  }, [entitlement, checkTrial]);
+    if (isForeground && isTrialRunning) return startTrialClock();
+  }, [isForeground, isTrialRunning, startTrialClock]);
 }

@@ -1,6 +1,7 @@
 import { type Entitlement, INITIAL_ENTITLEMENT } from '@/lib/entitlement/entitlement';
 import { type EntitlementEvent, reduceEntitlement } from '@/lib/entitlement/reduceEntitlement';
 import { storedEntitlement } from '@/lib/entitlement/storedEntitlement';
+import { getNextCheckDelayMs } from '@/lib/entitlement/trialTime';
 import type { Receipt } from '@/lib/services/Billing';
 
 import { defineStore } from './defineStore';
@@ -9,8 +10,8 @@ interface EntitlementState {
   entitlement: Entitlement;
   hydrate(): Promise<void>;
   startTrial(): Promise<void>;
-  /** Advances a running trial to the current time, and expires it after 60 minutes. */
-  checkTrial(): Promise<void>;
+  /** Checks the trial now, every minute and at its expiry, until the returned function is called. */
+  startTrialClock(): () => void;
   /** Activates and stores the pass, then acknowledges the purchase in the background. */
   grantPurchase(receipt: Receipt): Promise<void>;
   revokePurchase(): Promise<void>;
@@ -35,12 +36,16 @@ export const entitlementStore = defineStore<EntitlementState>((set, get, service
   }
 
   /** Resolves to false when the changed entitlement could not be stored. */
-  async function dispatchEvent(event: EntitlementEvent): Promise<boolean> {
-    await get().hydrate();
+  async function applyEvent(event: EntitlementEvent): Promise<boolean> {
     const entitlement = reduceEntitlement(get().entitlement, event, Date.now());
     if (entitlement === get().entitlement) return true;
     set({ entitlement });
     return storedEntitlement.write(services, entitlement);
+  }
+
+  async function dispatchEvent(event: EntitlementEvent): Promise<boolean> {
+    await get().hydrate();
+    return applyEvent(event);
   }
 
   return {
@@ -51,8 +56,25 @@ export const entitlementStore = defineStore<EntitlementState>((set, get, service
       await dispatchEvent({ type: 'trial_started' });
     },
 
-    async checkTrial() {
-      await dispatchEvent({ type: 'clock_checked' });
+    startTrialClock() {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      let isStopped = false;
+
+      async function checkTrial(): Promise<void> {
+        await get().hydrate();
+        if (isStopped) return;
+        // The next check does not wait for the write, so slow storage cannot delay the expiry.
+        void applyEvent({ type: 'clock_checked' });
+        const { entitlement } = get();
+        if (entitlement.state === 'trial')
+          timer = setTimeout(checkTrial, getNextCheckDelayMs(entitlement));
+      }
+
+      void checkTrial();
+      return () => {
+        isStopped = true;
+        clearTimeout(timer);
+      };
     },
 
     async grantPurchase(receipt) {

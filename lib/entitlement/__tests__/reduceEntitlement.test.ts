@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type Entitlement, entitlementSchema, INITIAL_ENTITLEMENT } from '../entitlement';
 import { type EntitlementEvent, reduceEntitlement } from '../reduceEntitlement';
