@@ -65,7 +65,7 @@ export async function buildPois({
     .map((area) => ({ ...area, bbox: bbox(area) }));
 
   return (await locatePois(sources, curationDirectory)).map((poi) => {
-    const accessPoint = findAccessPoint(poi, graph, waterAreas);
+    const accessPoint = findAccessPoint(poi, graph, waterAreas, poi.accessNear);
     if (!accessPoint) {
       const reason = `no edge within ${MAX_SNAP_DISTANCE_M} m on this side of the water`;
       throw new InputError(poi.filePath, `${poi.id}: ${reason}`);

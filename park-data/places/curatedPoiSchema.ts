@@ -26,6 +26,8 @@ export const curatedPoiSchema = z.strictObject({
   id: slugSchema,
   name: localizedTextSchema,
   source: poiSourceSchema,
+  /** Selects the access point where the nearest edge is a dead end that causes a detour. */
+  accessNear: latLonSchema.optional(),
   hidden: z.boolean().default(false),
   reservation: z.enum(['none', 'optional', 'required']).default('none'),
   facilities: z.array(z.enum(FACILITIES)).default([]),

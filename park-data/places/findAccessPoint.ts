@@ -27,21 +27,23 @@ function measureWaterCrossingM(start: LatLon, end: LatLon, waterAreas: Feature<P
 }
 
 /**
- * Returns the nearest point of `graph` within `MAX_SNAP_DISTANCE_M` that a straight line from
- * `position` reaches without crossing one of `waterAreas`, or undefined.
+ * Returns the point of `graph` nearest to `near` that a straight line from `position` reaches
+ * within `MAX_SNAP_DISTANCE_M` and without crossing one of `waterAreas`, or undefined.
  */
 export function findAccessPoint(
   position: LatLon,
   { coordinates, edges }: Graph,
   waterAreas: Feature<Polygon>[],
+  near: LatLon = position,
 ): Coordinate | undefined {
   const candidates: { point: Coordinate; distanceM: number }[] = [];
   for (const { coords } of edges) {
     for (let index = coords[0]; index < coords[1]; index++) {
-      const { fraction, distanceM } = projectOntoPath(position, coordinates, index, index + 1);
+      const { fraction, distanceM } = projectOntoPath(near, coordinates, index, index + 1);
       if (distanceM > MAX_SNAP_DISTANCE_M) continue;
       const point = interpolateCoordinate(coordinates[index], coordinates[index + 1], fraction);
-      candidates.push({ point, distanceM });
+      if (getDistanceM(position, point) <= MAX_SNAP_DISTANCE_M)
+        candidates.push({ point, distanceM });
     }
   }
   return candidates

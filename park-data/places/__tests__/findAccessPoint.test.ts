@@ -36,3 +36,8 @@ test('returns undefined when the only edge in range is across the water', () => 
 test('returns undefined when the nearest edge is over 150 m away', () => {
   expect(findAccessPoint(POSITION, createGraph(60.3014), [])).toBeUndefined();
 });
+
+test('`near` selects another edge in range', () => {
+  const near = { lat: 60.3009, lon: 24.5 };
+  expect(findAccessPoint(POSITION, createGraph(60.301, 60.2995), [], near)?.lat).toBe(60.301);
+});
