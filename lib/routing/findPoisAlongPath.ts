@@ -7,6 +7,8 @@ import type { ParkData, Poi } from '@/lib/park/types';
 
 /** Wide enough for the short spur that leads from a trail to a rest site. */
 const MAX_PASSING_DISTANCE_M = 50;
+/** A path that turns back passes a POI twice at the same distance, within floating-point error. */
+const TIE_TOLERANCE_M = 0.01;
 
 export interface PoiAlongPath {
   poi: Poi;
@@ -35,7 +37,9 @@ export function findPoisAlongPath(
       .filter(
         (segment, runIndex) => segment.segmentIndex === nearbySegments[0].segmentIndex + runIndex,
       )
-      .reduce((nearest, segment) => (segment.distanceM < nearest.distanceM ? segment : nearest));
+      .reduce((nearest, segment) =>
+        segment.distanceM < nearest.distanceM - TIE_TOLERANCE_M ? segment : nearest,
+      );
     const segmentLengthM = distancesM[segmentIndex + 1] - distancesM[segmentIndex];
     const distanceFromStartM = distancesM[segmentIndex] + fraction * segmentLengthM;
     matches.push({ poi, distanceFromStartM });

@@ -1,0 +1,286 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/dev/createFakeServices';
+import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
+import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { createSavedMeasurement, createSavedPlace } from '@/dev/testing/savedFixtures';
+import { getBoundsAround } from '@/lib/geo/getBoundsAround';
+import { measurePath } from '@/lib/geo/measurePath';
+import { projectOntoPath } from '@/lib/geo/projectOntoPath';
+import type { LatLon } from '@/lib/geo/types';
+import { createFormatter } from '@/lib/i18n/createFormatter';
+import { findPoi } from '@/lib/park/findPoi';
+import { findTrail } from '@/lib/park/findTrail';
+import { loadParkData } from '@/lib/park/loadParkData';
+import { storedMeasurements, storedPlaces } from '@/lib/saved/savedRecords';
+import { measureStore } from '@/lib/stores/measureStore';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+const park = loadParkData();
+const { formatDistance, formatDuration } = createFormatter('en');
+const TRAIL_PATH = findTrail(park, 'haukankierros')!.geometry;
+/** A stretch of the trail that has no shortcut. */
+const STRETCH = TRAIL_PATH.slice(10, 70);
+const [START, END] = [STRETCH[0], STRETCH[STRETCH.length - 1]];
+const PARKING = findPoi(park, 'haukkalampi-parking')!;
+const CAMPFIRE = findPoi(park, 'mustalampi-campfire')!;
+const LEAN_TO = findPoi(park, 'takala-lean-to')!;
+/** A footpath by the lake Levo-Antias that joins no other. */
+const DISCONNECTED_POSITION = { lat: 60.326448, lon: 24.546643 };
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  await advanceTime();
+}
+
+async function pressMap({ services }: App, position: LatLon, poiId?: string): Promise<void> {
+  act(() => services.map.press(position, { poiId }));
+  await advanceTime();
+}
+
+async function openMeasure(services = createFakeServices()): Promise<App> {
+  const app = await renderApp({ services, hasPass: true, isOnline: false });
+  await pressButton('Measure');
+  return app;
+}
+
+async function pickFromList(name: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText('Search places'), name);
+  await pressButton(new RegExp(`^${name}`));
+}
+
+function getStopLabels(): string[] {
+  return screen
+    .getAllByLabelText(/^Stop [A-T]:/)
+    .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(', ')[0]);
+}
+
+function getFigureLabels(): string[] {
+  return screen
+    .getAllByLabelText(/^(Distance|Moving time|Up|Down):/)
+    .map(({ props }) => props['aria-label']);
+}
+
+async function planThreeStops(): Promise<App> {
+  const app = await openMeasure();
+  await pressMap(app, PARKING, PARKING.id);
+  await pressMap(app, CAMPFIRE, CAMPFIRE.id);
+  await pressButton('Add stop');
+  await pickFromList(LEAN_TO.name);
+  return app;
+}
+
+describe('Point sheet', () => {
+  it('acceptance 4: a long press on a trail shows 5-decimal coordinates and the altitude, offline', async () => {
+    const app = await renderApp({ hasPass: true, isOnline: false });
+    act(() => app.services.map.longPress(END));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Haukankierros' })).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Latitude: ${END.lat.toFixed(5)}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Longitude: ${END.lon.toFixed(5)}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Altitude: ${Math.round(END.ele)} m`)).toBeOnTheScreen();
+  });
+
+  it('renders no coordinates without the pass', async () => {
+    const app = await renderApp();
+    await app.openSheet({ type: 'point', position: END });
+
+    expect(screen.queryByLabelText(/^Latitude/)).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Unlock with pass' })).toBeOnTheScreen();
+  });
+
+  it('sets the end of a measurement that has no start yet', async () => {
+    const app = await renderApp({ hasPass: true });
+    await app.openSheet({ type: 'point', position: END });
+    await pressButton('Set as end');
+
+    expect(getStopLabels()).toEqual(['Stop A: Choose the start', 'Stop B: Haukankierros']);
+  });
+});
+
+describe('two-point Measure', () => {
+  it('acceptance 5: distance and time match the formula for the path at 4.5 km/h, offline', async () => {
+    const app = await openMeasure();
+    await pressMap(app, START);
+    await pressMap(app, END);
+
+    const { distanceM, ascentM } = measurePath(STRETCH);
+    const expectedMinutes =
+      Math.round(((distanceM / 1000 / 4.5) * 60 + 10 * (ascentM / 100)) / 5) * 5;
+    expect(screen.getByLabelText(`Distance: ${formatDistance(distanceM)}`)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(`Moving time: ${formatDuration(expectedMinutes)}`),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Up: ${Math.round(ascentM)} m`)).toBeOnTheScreen();
+    expect(app.services.map.getFeatures('routes')).toHaveLength(1);
+  });
+
+  it('acceptance 6: a point 300 m from any trail shows "Pick a point on a trail"', async () => {
+    const { coordinates, edges } = park.graph;
+    const southernmost = coordinates.reduce((first, second) =>
+      second.lat < first.lat ? second : first,
+    );
+    const position = { lat: getBoundsAround(southernmost, 300)[1], lon: southernmost.lon };
+    const distancesM = edges.map(
+      ({ coords }) => projectOntoPath(position, coordinates, ...coords).distanceM,
+    );
+    expect(Math.min(...distancesM)).toBeCloseTo(300);
+
+    const app = await openMeasure();
+    await pressMap(app, position);
+
+    expect(screen.getByText('Pick a point on a trail')).toBeOnTheScreen();
+    expect(app.services.map.getFeatures('pins')).toHaveLength(0);
+  });
+
+  it('shows "No trail connection" between two components', async () => {
+    const app = await openMeasure();
+    await pressMap(app, START);
+    await pressMap(app, DISCONNECTED_POSITION);
+
+    expect(screen.getByText('No trail connection')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save measurement' })).toBeDisabled();
+  });
+
+  it('swaps ascent and descent with the ends', async () => {
+    const app = await openMeasure();
+    await pressMap(app, START);
+    await pressMap(app, END);
+    await pressButton('Swap start and end');
+
+    expect(
+      screen.getByLabelText(`Down: ${Math.round(measurePath(STRETCH).ascentM)} m`),
+    ).toBeOnTheScreen();
+  });
+
+  it('routes a pressed POI from its access point', async () => {
+    const lake = findPoi(park, 'nuuksion-pitkajarvi-lake')!;
+    const app = await openMeasure();
+    await pressMap(app, lake, lake.id);
+
+    const { lat, lon } = lake.accessPoint;
+    expect(measureStore.getStore(app.services).getState().slots[0]).toEqual({
+      lat,
+      lon,
+      name: lake.name,
+    });
+  });
+
+  it('restores a cleared measurement with undo', async () => {
+    const app = await openMeasure();
+    await pressMap(app, START);
+    await pressMap(app, END);
+    const expected = getFigureLabels();
+    await pressButton('Clear');
+    expect(app.services.map.getFeatures('routes')).toHaveLength(0);
+
+    await pressButton('Undo last change');
+    expect(getFigureLabels()).toEqual(expected);
+  });
+});
+
+describe('stop picker', () => {
+  it('completes a measurement from lists, without a map gesture', async () => {
+    const services = createFakeServices();
+    const savedPlace = createSavedPlace(0, { ...END, name: 'Blueberry slope' });
+    await storedPlaces.put(services, savedPlace.id, savedPlace);
+    await openMeasure(services);
+
+    await pressButton(/Choose the start/);
+    await pickFromList(PARKING.name);
+    await pressButton(/Choose the end/);
+    await pickFromList(savedPlace.name);
+
+    expect(getStopLabels()).toEqual([`Stop A: ${PARKING.name}`, 'Stop B: Blueberry slope']);
+    expect(screen.getByLabelText(/^Distance:/)).toBeOnTheScreen();
+  });
+
+  it("picks the hiker's position", async () => {
+    const services = createFakeServices();
+    services.location.controls.setState({ permission: 'precise', position: END });
+    const app = await openMeasure(services);
+    await pressButton(/Choose the start/);
+    await pressButton('My position');
+
+    expect(app.getPathname()).toBe('/');
+    expect(getStopLabels()[0]).toBe('Stop A: Haukankierros');
+  });
+
+  it('stays open when the hiker is far from the park', async () => {
+    const services = createFakeServices();
+    services.location.controls.setState({ permission: 'precise', position: HELSINKI_CENTRE });
+    const app = await openMeasure(services);
+    await pressButton(/Choose the start/);
+    await pressButton('My position');
+
+    expect(app.getPathname()).toBe('/pick-stop');
+  });
+});
+
+describe('stops', () => {
+  it('moves a stop earlier', async () => {
+    await planThreeStops();
+    await pressButton(/^Stop C/);
+    await pressButton('Move C earlier');
+
+    expect(getStopLabels()).toEqual([
+      `Stop A: ${PARKING.name}`,
+      `Stop B: ${LEAN_TO.name}`,
+      `Stop C: ${CAMPFIRE.name}`,
+    ]);
+  });
+
+  it('removes a stop', async () => {
+    await planThreeStops();
+    await pressButton(/^Stop B/);
+    await pressButton('Remove B');
+
+    expect(getStopLabels()).toEqual([`Stop A: ${PARKING.name}`, `Stop B: ${LEAN_TO.name}`]);
+  });
+
+  it('returns to the start, with figures for the new leg', async () => {
+    await planThreeStops();
+    await pressButton('Return to start');
+
+    expect(
+      screen.getByLabelText(new RegExp(`^Stop D: ${PARKING.name}, [\\d.]+ km · .+ · \\d+ m up$`)),
+    ).toBeOnTheScreen();
+  });
+
+  it('refuses a 21st stop', async () => {
+    const app = await planThreeStops();
+    for (const position of TRAIL_PATH.slice(0, 18)) await pressMap(app, position);
+
+    expect(getStopLabels()).toHaveLength(20);
+    expect(screen.getAllByText('A walk can have up to 20 stops.')).not.toHaveLength(0);
+  });
+});
+
+describe('saved measurement', () => {
+  it('has the same stops and figures after a restart', async () => {
+    const app = await planThreeStops();
+    const expected = { stops: getStopLabels(), figures: getFigureLabels() };
+    await pressButton('Save measurement');
+
+    const restartedApp = await app.restart();
+    const [{ id }] = await storedMeasurements.readAll(restartedApp.services);
+    await restartedApp.openSheet({ type: 'savedMeasurement', savedMeasurementId: id });
+    expect(getFigureLabels()).toEqual(expected.figures);
+    await pressButton('Open in Measure');
+    expect({ stops: getStopLabels(), figures: getFigureLabels() }).toEqual(expected);
+  });
+
+  it('shows its saved figures without the pass', async () => {
+    const services = createFakeServices();
+    const measurement = createSavedMeasurement(0);
+    await storedMeasurements.put(services, measurement.id, measurement);
+    const app = await renderApp({ services });
+    await app.openSheet({ type: 'savedMeasurement', savedMeasurementId: measurement.id });
+
+    for (const label of ['Distance: 3.1 km', 'Moving time: 50 min', 'Up: 83 m', 'Down: 65 m']) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+});

@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+
+import { findPoi } from '@/lib/park/findPoi';
+import { findTrail } from '@/lib/park/findTrail';
+import { loadParkData } from '@/lib/park/loadParkData';
+
+import type { AppDriver } from '../support/AppDriver';
+import { test } from '../support/fixtures';
+
+const park = loadParkData();
+const TRAIL_POSITION = findTrail(park, 'haukankierros')!.geometry[60];
+/** South-west of the mapped area. */
+const OFF_TRAIL_POSITION = { lat: 60.2, lon: 24.3 };
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name }).last().click();
+}
+
+async function pickPoi(app: AppDriver, page: Page, poiId: string, locale?: string): Promise<void> {
+  const { name } = findPoi(loadParkData(locale?.startsWith('fi') ? 'fi' : 'en'), poiId)!;
+  await page.getByRole('searchbox', { name: app.translate('measure:picker.search') }).fill(name);
+  await pressButton(page, name);
+}
+
+test('point sheet', async ({ app }) => {
+  await app.open({ hasPass: true });
+  await app.openSheet({ type: 'point', position: TRAIL_POSITION });
+  await app.capture('measure-point');
+  await app.openSheet({ type: 'point', position: OFF_TRAIL_POSITION });
+  await app.capture('measure-point-off-trail');
+});
+
+test('measure', async ({ app, page, locale }) => {
+  const press = (key: string): Promise<void> => pressButton(page, app.translate(key));
+  await app.open({ hasPass: true });
+  await app.openSheet({ type: 'measure' });
+  await app.capture('measure-empty');
+
+  await press('measure:chooseStart');
+  await app.capture('measure-picker');
+  await pickPoi(app, page, 'haukkalampi-parking', locale);
+  await app.capture('measure-start-only');
+  await press('measure:chooseEnd');
+  await pickPoi(app, page, 'kattila-campfire', locale);
+  await app.capture('measure-two-points');
+  await press('common:expandSheet');
+  await app.capture('measure-two-points-full');
+
+  await press('measure:addStop');
+  await pickPoi(app, page, 'iso-holma-campfire', locale);
+  await press('measure:returnToStart');
+  await pressButton(page, app.translate('measure:stopLabel', { label: 'B', name: '' }));
+  await app.capture('measure-stops');
+
+  await press('measure:save');
+  await app.navigate('/saved');
+  await pressButton(page, app.translate('measure:loopName', { start: '' }));
+  await app.capture('measure-saved');
+});
