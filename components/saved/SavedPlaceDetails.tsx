@@ -16,7 +16,7 @@ import { StatRow } from '@/components/ui/StatRow';
 import { usePark } from '@/components/ui/usePark';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';
 import { useFormatter } from '@/lib/i18n/useFormatter';
-import type { CameraTarget, MapOverlay } from '@/lib/map/types';
+import type { CameraTarget } from '@/lib/map/types';
 import { findPoi } from '@/lib/park/findPoi';
 import { findTrail } from '@/lib/park/findTrail';
 import { getPoiWaypoint } from '@/lib/routing/getPoiWaypoint';
@@ -24,7 +24,8 @@ import type { SavedPlace } from '@/lib/saved/savedRecords';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
-import { SavedRecordActions } from './SavedRecordActions';
+import { DeleteSavedButton } from './DeleteSavedButton';
+import { RenameSavedButton } from './RenameSavedButton';
 
 /** Close enough to tell the paths around the place apart. */
 const PLACE_ZOOM = 14.5;
@@ -42,7 +43,6 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
   const poi = poiId ? findPoi(park, poiId) : undefined;
   const trail = place.trailId ? findTrail(park, place.trailId) : undefined;
   const destination = useMemo(() => ({ name, lat, lon, poiId }), [name, lat, lon, poiId]);
-  const overlay = useMemo<MapOverlay>(() => ({ pins: [{ lat, lon, label: '' }] }), [lat, lon]);
   const cameraTarget = useMemo<CameraTarget>(
     () => ({ type: 'center', center: { lat, lon }, zoom: PLACE_ZOOM }),
     [lat, lon],
@@ -60,8 +60,7 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
           {t('place.savedOn', { date: formatDate(new Date(place.createdAt)) })}
         </AppText>
       }
-      headerActions={<SavedRecordActions kind="place" id={id} name={name} />}
-      overlay={overlay}
+      headerActions={<RenameSavedButton kind="place" id={id} name={name} />}
       cameraTarget={cameraTarget}
       actions={
         <ButtonRow>
@@ -97,6 +96,7 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
           )}
         </ListCard>
       )}
+      <DeleteSavedButton kind="place" id={id} name={name} />
     </Sheet>
   );
 }

@@ -31,12 +31,13 @@ export function useEntrySummary(entry: SavedEntry): string {
         const isTrailInformative = trail !== undefined && !entry.name.includes(trail.name);
         return [
           isTrailInformative ? trail.name : formatCoordinates(record),
-          formatMetres(record.ele),
+          t('altitude', { altitude: formatMetres(record.ele) }),
         ];
       }
       case 'measurement':
         return [formatDistance(entry.record.distanceM), formatMovingTime(entry.record.minutes)];
       case 'track':
+        if (entry.record.segments.length === 0) return [t('waypointsOnly')];
         return [
           formatDistance(entry.record.distanceM),
           t('ascent', { ascent: formatMetres(entry.record.ascentM) }),

@@ -54,3 +54,14 @@ test('records that cannot be shown', async ({ app, page }) => {
   await app.open({ path: '/saved' });
   await app.capture('saved-unreadable');
 });
+
+test('storage that cannot be read', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('Storage keys are unavailable in this scenario');
+    };
+  });
+  await seedStorage(page, SAVED_RECORDS);
+  await app.open({ path: '/saved' });
+  await app.capture('saved-read-failed');
+});

@@ -31,7 +31,7 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
   trails: [],
   isHydrated: false,
 
-  placeEditor: createRecordEditor({
+  placeEditor: createRecordEditor<SavedPlace>({
     services,
     collection: storedPlaces,
     getId: (place) => place.id,
@@ -41,7 +41,7 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
     setRecords: (places) => set({ places }),
   }),
 
-  measurementEditor: createRecordEditor({
+  measurementEditor: createRecordEditor<SavedMeasurement>({
     services,
     collection: storedMeasurements,
     getId: (measurement) => measurement.id,
@@ -51,7 +51,7 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
     setRecords: (measurements) => set({ measurements }),
   }),
 
-  trailEditor: createRecordEditor({
+  trailEditor: createRecordEditor<SavedTrail>({
     services,
     collection: storedTrails,
     getId: (trail) => trail.trailId,

@@ -80,6 +80,14 @@ describe('the list', () => {
     expect(screen.getByText('60.30751, 24.49917')).toBeOnTheScreen();
   });
 
+  it('closes the sheet of a place that is deleted there', async () => {
+    await renderSavedPlaces(1);
+    await pressButton(/^Place 1, Place/);
+    await pressButton('Delete');
+    expect(screen.queryByText('Saved place')).toBeNull();
+    expect(screen.getByText('Deleted “Place 1”')).toBeOnTheScreen();
+  });
+
   it('keeps a trail that the park data no longer has', async () => {
     const services = createFakeServices();
     await storedTrails.put(services, 'removed', {

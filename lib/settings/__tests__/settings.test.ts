@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeServices } from '@/dev/createFakeServices';
 import { settingsStore } from '@/lib/stores/settingsStore';
