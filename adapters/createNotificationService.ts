@@ -9,11 +9,12 @@ const CHANNEL_ID = 'reminders';
 
 function convertPermission({
   status,
+  granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   // On Android 13, `granted` ignores the app's notification switch; `status` does not.
   if (status === 'granted') return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+  return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
 /** Creates or renames the Android channel. Does nothing on iOS. */

@@ -10,6 +10,8 @@ import { useStartFollowing } from './useStartFollowing';
 
 /** Closer than this, the start is in sight. */
 const MIN_RETURN_DISTANCE_M = 50;
+/** A start this close to parking or a bus stop takes its name. */
+const TRAILHEAD_RADIUS_M = 100;
 
 /** Switches to following the way back to where the walk began. */
 export function ReturnButton({
@@ -23,7 +25,7 @@ export function ReturnButton({
 
   function followWayToStart(): void {
     const { path } = wayToStart;
-    const trailhead = findTrailhead(pois, path[path.length - 1]);
+    const trailhead = findTrailhead(pois, path[path.length - 1], TRAILHEAD_RADIUS_M);
     const name = trailhead ? t('returnTo', { name: trailhead.name }) : t('returnToStart');
     startFollowing({ name, path, isReturn: true });
   }

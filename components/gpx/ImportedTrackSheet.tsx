@@ -5,7 +5,8 @@ import { useStartFollowing } from '@/components/follow/useStartFollowing';
 import { LatestStartNote } from '@/components/hike/LatestStartNote';
 import { useHasPass } from '@/components/pass/useHasPass';
 import { useRequirePass } from '@/components/pass/useRequirePass';
-import { SavedRecordActions } from '@/components/saved/SavedRecordActions';
+import { DeleteSavedButton } from '@/components/saved/DeleteSavedButton';
+import { RenameSavedButton } from '@/components/saved/RenameSavedButton';
 import { ElevationProfile } from '@/components/trails/ElevationProfile';
 import { LockedProfile } from '@/components/trails/LockedProfile';
 import { RouteStats } from '@/components/trails/RouteStats';
@@ -79,7 +80,7 @@ function TrackSheet({ track, isSaved }: { track: ImportedTrack; isSaved: boolean
     <Sheet
       eyebrow={t(isSaved ? 'eyebrow.saved' : 'eyebrow.draft')}
       title={name}
-      headerActions={isSaved && <SavedRecordActions kind="track" id={id} name={name} />}
+      headerActions={isSaved && <RenameSavedButton kind="track" id={id} name={name} />}
       overlay={overlay}
       cameraTarget={cameraTarget}
       actions={
@@ -127,6 +128,7 @@ function TrackSheet({ track, isSaved }: { track: ImportedTrack; isSaved: boolean
         <Note icon="map-outline" text={t('omitted', { itemCount: track.omittedItemCount })} />
       )}
       <WaypointList waypoints={waypoints} />
+      {isSaved && <DeleteSavedButton kind="track" id={id} name={name} />}
     </Sheet>
   );
 }

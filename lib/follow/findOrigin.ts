@@ -7,14 +7,14 @@ import type { FollowedRoute } from './followedRoute';
 import type { RoutePosition } from './getRoutePosition';
 
 /** A hiker who joins a route this close to parking or a bus stop has come from there. */
-const TRAILHEAD_RADIUS_M = 200;
+const MAX_APPROACH_DISTANCE_M = 350;
 
-/** Returns the nearest parking place or transit stop that serves `position`. */
-export function findTrailhead(pois: readonly Poi[], position: LatLon): Poi | null {
+/** Returns the nearest parking place or transit stop within `radiusM` of `position`. */
+export function findTrailhead(pois: readonly Poi[], position: LatLon, radiusM: number): Poi | null {
   const trailheads = pois
     .filter(({ category }) => category === 'parking' || category === 'transit')
     .map((poi) => ({ poi, distanceM: getDistanceM(poi, position) }))
-    .filter(({ distanceM }) => distanceM <= TRAILHEAD_RADIUS_M)
+    .filter(({ distanceM }) => distanceM <= radiusM)
     .sort((first, second) => first.distanceM - second.distanceM);
   return trailheads[0]?.poi ?? null;
 }
@@ -30,8 +30,9 @@ export function findOriginDistanceM(
   position: LatLon,
 ): number {
   const startIndex = join.isReversed && !route.isLoop ? route.path.length - 1 : 0;
-  const trailhead = findTrailhead(pois, position);
-  const isOtherTrailhead = trailhead && trailhead !== findTrailhead(pois, route.path[startIndex]);
+  const trailhead = findTrailhead(pois, position, MAX_APPROACH_DISTANCE_M);
+  const isOtherTrailhead =
+    trailhead && getDistanceM(trailhead, route.path[startIndex]) > MAX_APPROACH_DISTANCE_M;
   return isOtherTrailhead ? join.distanceM : route.distancesM[startIndex];
 }
 

@@ -9,11 +9,16 @@ import type { GpxDocument } from './types';
 
 /** About 2 ms of parsing without a JIT. */
 const CHUNK_LENGTH = 4096;
+/** Some apps leave the "&" in names and links unescaped, which XML forbids. */
+const BARE_AMPERSAND = /&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\dA-Fa-f]+);)/g;
+/** Zero-padded, so that it is told from the file's own text in CDATA, where nothing is decoded. */
+const AMPERSAND_REFERENCE = '&#00038;';
 
 /** Returns the index of the first tag. Blank lines before it would be an XML error. */
 function findMarkupStart(text: string): number {
   // `\s` also matches a byte order mark.
   const startIndex = text.search(/\S/);
+  if (startIndex === -1) throw new GpxError('no_points', 'The file is empty');
   if (text[startIndex] === REPLACEMENT_CHARACTER || text.startsWith('<\0', startIndex)) {
     throw new GpxError('not_utf8', 'The file is not UTF-8 text');
   }
@@ -34,14 +39,18 @@ function* parseChunks(text: string): SlicedTask<GpxDocument> {
 
   parser.on('opentag', ({ name, attributes }) => builder.openElement(name, attributes));
   parser.on('text', builder.appendText);
-  parser.on('cdata', builder.appendText);
+  parser.on('cdata', (data) => builder.appendText(data.replaceAll(AMPERSAND_REFERENCE, '&')));
   parser.on('closetag', builder.closeElement);
   parser.on('error', ({ message }) => {
     throw new GpxError('malformed', `Malformed XML: ${message}`, getLineNumber());
   });
 
-  for (let index = startIndex; index < text.length; index += CHUNK_LENGTH) {
-    parser.write(text.slice(index, index + CHUNK_LENGTH));
+  for (let index = startIndex; index < text.length;) {
+    // A chunk ends with a tag, so that no entity reference is cut in two.
+    const endIndex = text.indexOf('>', index + CHUNK_LENGTH) + 1 || text.length;
+    const chunk = text.slice(index, endIndex);
+    parser.write(chunk.includes('&') ? chunk.replace(BARE_AMPERSAND, AMPERSAND_REFERENCE) : chunk);
+    index = endIndex;
     yield index / text.length;
   }
   if (!builder.hasRoot()) throw new GpxError('not_gpx', 'Not a GPX file: it has no <gpx> element');

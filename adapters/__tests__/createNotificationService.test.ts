@@ -1,0 +1,73 @@
+import * as Notifications from 'expo-notifications';
+
+import { createNotificationService } from '../createNotificationService';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+}));
+
+const mocked = jest.mocked(Notifications);
+const notifications = createNotificationService();
+
+function createResponse(status: string, granted: boolean, canAskAgain: boolean) {
+  return {
+    status,
+    granted,
+    canAskAgain,
+    expires: 'never',
+  } as Notifications.NotificationPermissionsStatus;
+}
+
+test.each([
+  ['granted', createResponse('granted', true, true), 'granted'],
+  ['not yet asked on iOS', createResponse('undetermined', false, true), 'requestable'],
+  ['not yet asked on Android 13', createResponse('denied', false, true), 'requestable'],
+  ['refused', createResponse('denied', false, false), 'denied'],
+  ['granted but switched off on Android 13', createResponse('denied', true, true), 'denied'],
+])('a permission that is %s', async (_, response, expected) => {
+  mocked.getPermissionsAsync.mockResolvedValue(response);
+  await expect(notifications.getPermission()).resolves.toBe(expected);
+});
+
+test('the channel exists before the permission prompt', async () => {
+  mocked.requestPermissionsAsync.mockResolvedValue(createResponse('granted', true, true));
+  await notifications.requestPermission('Reminders');
+  expect(mocked.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    mocked.requestPermissionsAsync.mock.invocationCallOrder[0],
+  );
+});
+
+test('a notification is scheduled by date, under its id and on the channel', async () => {
+  await notifications.scheduleNotification({
+    id: 'a',
+    title: 'T',
+    body: 'B',
+    deliveryTime: 5000,
+    channelName: 'Reminders',
+  });
+  const [channelId] = mocked.setNotificationChannelAsync.mock.lastCall!;
+  expect(mocked.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'a',
+    content: { title: 'T', body: 'B', sound: true },
+    trigger: { type: 'date', date: 5000, channelId },
+  });
+});
+
+test('a notification is cancelled by its id', async () => {
+  await notifications.cancelNotification('a');
+  expect(mocked.cancelScheduledNotificationAsync).toHaveBeenCalledWith('a');
+});
+
+test('a notification that is due while the app is open is shown', async () => {
+  const [handler] = mocked.setNotificationHandler.mock.lastCall!;
+  await expect(
+    handler!.handleNotification({} as Notifications.Notification),
+  ).resolves.toMatchObject({ shouldShowBanner: true });
+});

@@ -1,0 +1,64 @@
+import { formatWatchTrack, wrapGpx } from '@/dev/testing/gpxFixtures';
+import { simulateWalk } from '@/dev/testing/simulateWalk';
+import { findTrail } from '@/lib/park/findTrail';
+import { loadParkData } from '@/lib/park/loadParkData';
+
+import { test } from '../support/fixtures';
+
+const { geometry } = findTrail(loadParkData(), 'haukankierros')!;
+const SHORTCUT_PATH = [...geometry.slice(0, 101), ...geometry.slice(230)];
+const WAYPOINT = `<wpt lat="${geometry[60].lat}" lon="${geometry[60].lon}"><name>Lunch</name></wpt>`;
+
+test('importing GPX', async ({ app, page }) => {
+  function pressButton(key: string): Promise<void> {
+    return page
+      .getByRole('button', { name: app.translate(key), exact: true })
+      .dispatchEvent('click');
+  }
+
+  async function pickFile(buttonKey: string, name: string, text: string): Promise<void> {
+    await app.setFake('documents', { nextFile: { name, text } });
+    await pressButton(buttonKey);
+  }
+
+  await app.open({ path: '/import-gpx', hasPass: true });
+  await app.capture('gpx-01-import');
+  await pickFile('gpx:chooseFile', 'Sunday walk.kml', '<kml/>');
+  await app.capture('gpx-02-not-gpx');
+
+  await page.evaluate(() => {
+    const { documents } = window.kaarna.fakes;
+    const { pickDocument } = documents;
+    documents.pickDocument = async () => {
+      documents.pickDocument = pickDocument;
+      return {
+        name: 'Nuuksio 2027-05-15.gpx',
+        sizeBytes: 1,
+        readText: () => new Promise(() => {}),
+        release() {},
+      };
+    };
+  });
+  await pressButton('gpx:chooseAnotherFile');
+  await app.capture('gpx-03-progress');
+  await pressButton('cancel');
+
+  const tracks =
+    formatWatchTrack(
+      'Over the ice',
+      simulateWalk(SHORTCUT_PATH, { intervalS: 5, noiseM: 3, elevationNoiseM: 3 }),
+    ) + formatWatchTrack('Summer loop', geometry);
+  await pickFile('gpx:chooseFile', 'Nuuksio.gpx', wrapGpx(WAYPOINT + tracks));
+  await app.capture('gpx-04-choice');
+  await page.getByRole('button', { name: /Over the ice/ }).click();
+  await page.getByText(app.translate('gpx:eyebrow.draft')).waitFor();
+  await app.capture('gpx-05-off-trail');
+  await pressButton('gpx:save');
+  await pressButton('expandSheet');
+  await app.capture('gpx-06-saved');
+
+  await app.navigate('/import-gpx');
+  await pickFile('gpx:chooseFile', 'Places.gpx', wrapGpx(WAYPOINT));
+  await page.getByText(app.translate('gpx:waypointsOnly')).waitFor();
+  await app.capture('gpx-07-waypoints');
+});
