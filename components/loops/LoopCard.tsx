@@ -13,6 +13,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import type { DescribedLoop } from '@/lib/loops/describeLoops';
+import { selectSpacedPois } from '@/lib/loops/selectSpacedPois';
+import type { Poi } from '@/lib/park/types';
 import { getSurfaceBreakdown } from '@/lib/routing/getSurfaceBreakdown';
 import { SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -23,11 +25,12 @@ const MIN_LISTED_REPEATED_M = 300;
 
 interface LoopCardProps {
   loop: DescribedLoop;
+  startPoi: Poi | undefined;
   isBest: boolean;
   onPress(): void;
 }
 
-export function LoopCard({ loop, isBest, onPress }: LoopCardProps): ReactElement {
+export function LoopCard({ loop, startPoi, isBest, onPress }: LoopCardProps): ReactElement {
   const { t } = useTranslation(['loops', 'measure']);
   const { colors } = useTheme();
   const { formatDistance, formatMovingTime } = useFormatter();
@@ -35,6 +38,10 @@ export function LoopCard({ loop, isBest, onPress }: LoopCardProps): ReactElement
   const movingMinutes = useMovingMinutes(route);
   const colour = trail?.colour ?? colors.accentFill;
   const lines = useMemo(() => [{ path: route.geometry, colour }], [route, colour]);
+  const thumbnailPois = useMemo(
+    () => selectSpacedPois(route, startPoi ? [startPoi, ...highlights] : highlights),
+    [route, startPoi, highlights],
+  );
 
   const title =
     trail?.name ??
@@ -62,7 +69,7 @@ export function LoopCard({ loop, isBest, onPress }: LoopCardProps): ReactElement
   return (
     <Touchable aria-label={label} accessibilityHint={t('card.openHint')} onPress={() => onPress()}>
       <Card>
-        <ParkThumbnail lines={lines} pois={highlights} style={styles.thumbnail} />
+        <ParkThumbnail lines={lines} pois={thumbnailPois} style={styles.thumbnail} />
         <View style={styles.body}>
           <View style={styles.titleRow}>
             <View style={styles.titles}>

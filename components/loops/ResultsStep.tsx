@@ -62,12 +62,14 @@ export function ResultsStep({ start }: { start: Waypoint }): ReactElement {
     );
   }
 
+  const startPoi = park.pois.find(({ name }) => name === start.name);
   return (
     <View style={styles.cards}>
       {loops.map((loop, index) => (
         <LoopCard
           key={index}
           loop={loop}
+          startPoi={startPoi}
           isBest={index === 0}
           onPress={() => openMeasure(getLoopWaypoints(park, getRoutingEngine(), loop, start.name))}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +12,7 @@ import {
 } from '@/lib/measure/waypointSlots';
 import { measureStore } from '@/lib/stores/measureStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
+import { SPACING } from '@/lib/theme/layout';
 
 import { openWaypointPicker } from './openWaypointPicker';
 
@@ -25,23 +27,28 @@ export function ExtendRouteButtons(): ReactElement {
     );
   }
   return (
-    <ButtonRow>
-      <Button
-        isCompact
-        variant="accent"
-        icon="add"
-        label={t('addStop')}
-        onPress={() => openWaypointPicker()}
-      />
-      {!isClosedRoute(slots) && (
+    <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           isCompact
-          variant="accent"
-          icon="repeat"
-          label={t('returnToStart')}
-          onPress={() => editSlots(appendReturnToStart)}
+          variant="text"
+          icon="add"
+          label={t('addStop')}
+          onPress={() => openWaypointPicker()}
         />
-      )}
-    </ButtonRow>
+        {!isClosedRoute(slots) && (
+          <Button
+            isCompact
+            variant="text"
+            icon="repeat"
+            label={t('returnToStart')}
+            onPress={() => editSlots(appendReturnToStart)}
+          />
+        )}
+      </ButtonRow>
+    </View>
   );
 }
+
+// Text buttons have padding of their own, which replaces most of the gap around them.
+const styles = StyleSheet.create({ buttons: { marginVertical: -SPACING.md } });

@@ -12,7 +12,8 @@ export function PlanningLockedScreen({ title }: { title: string }): ReactElement
     <Screen title={title}>
       <StateMessage
         icon="lock-closed-outline"
-        text={t('locked')}
+        title={t('locked.title')}
+        text={t('locked.text')}
         action={{ label: t('common:unlockWithPass'), onPress: () => router.navigate('/pass') }}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,6 +19,8 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { SurfaceBar } from './SurfaceBar';
 
+const EMPTY_PATH: Route['geometry'] = [];
+
 interface RouteDetailsProps {
   name: string;
   route: Route;
@@ -32,7 +34,9 @@ export function RouteDetails({ name, route, waypoints }: RouteDetailsProps): Rea
   const park = usePark();
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
   const movingMinutes = useMovingMinutes(route);
-  const passedPois = useMemo(() => findPoisAlongPath(park, route.geometry), [park, route]);
+  // The list is below the fold, so it is computed after the frame that shows the figures.
+  const path = useDeferredValue(route.geometry, EMPTY_PATH);
+  const passedPois = useMemo(() => findPoisAlongPath(park, path), [park, path]);
   return (
     <>
       <ButtonRow>

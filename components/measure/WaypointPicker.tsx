@@ -4,6 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PoiRow } from '@/components/pois/PoiRow';
+import { PoiIcon } from '@/components/trails/PoiIcon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
@@ -47,8 +48,19 @@ export function WaypointPicker({ onPick, onPickOnMap, header }: WaypointPickerPr
   }
 
   function renderRow({ item }: { item: Poi | SavedPlace }): ReactElement {
-    if ('category' in item)
-      return <PoiRow isFlush poi={item} onPress={() => onPick(getPoiWaypoint(item))} />;
+    if ('category' in item) {
+      const pickPoi = (): void => onPick(getPoiWaypoint(item));
+      if (query !== '') return <PoiRow isFlush poi={item} onPress={pickPoi} />;
+      // The section heading already names the category.
+      return (
+        <ListRow
+          isFlush
+          title={item.name}
+          leading={<PoiIcon category={item.category} />}
+          onPress={pickPoi}
+        />
+      );
+    }
     return (
       <ListRow
         isFlush

@@ -11,6 +11,8 @@ const park = loadParkData();
 const TRAIL_POSITION = findTrail(park, 'haukankierros')!.geometry[60];
 /** South-west of the mapped area. */
 const OFF_TRAIL_POSITION = { lat: 60.2, lon: 24.3 };
+/** A footpath by the lake Levo-Antias that joins no other. */
+const DISCONNECTED_POSITION = { lat: 60.326448, lon: 24.546643 };
 
 async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).last().click();
@@ -54,6 +56,18 @@ test('measure', async ({ app, page, locale }) => {
 
   await press('measure:save');
   await app.navigate('/saved');
-  await pressButton(page, app.translate('measure:loopName', { start: '' }));
+  await page
+    .getByRole('button', { name: app.translate('measure:loopName', { start: '' }) })
+    .first()
+    .click();
   await app.capture('measure-saved');
+});
+
+test('measure messages', async ({ app, page }) => {
+  await app.open({ hasPass: true });
+  await app.openSheet({ type: 'point', position: TRAIL_POSITION });
+  await pressButton(page, app.translate('measure:point.setStart'));
+  await app.openSheet({ type: 'point', position: DISCONNECTED_POSITION });
+  await pressButton(page, app.translate('measure:point.setEnd'));
+  await app.capture('measure-disconnected');
 });

@@ -9,7 +9,7 @@ import type { Loop } from './types';
 export interface DescribedLoop extends Loop {
   /** The most notable first. */
   highlights: Poi[];
-  /** A highlight that names no other loop. Null for a marked loop, which has its trail's name. */
+  /** A highlight that no other loop passes. Null for a marked loop, which has its trail's name. */
   titlePoi: Poi | null;
   /** Where the centre of the loop lies from its start. */
   direction: CompassPoint;
@@ -17,11 +17,15 @@ export interface DescribedLoop extends Loop {
 
 /** Adds to each of `loops` what tells it apart from the others. */
 export function describeLoops(park: ParkData, loops: readonly Loop[]): DescribedLoop[] {
-  const titlePois = new Set<Poi>();
-  return loops.map((loop) => {
-    const highlights = findLoopHighlights(park, loop).map(({ poi }) => poi);
-    const titlePoi = loop.trail ? null : (highlights.find((poi) => !titlePois.has(poi)) ?? null);
-    if (titlePoi) titlePois.add(titlePoi);
+  const highlightsByLoop = loops.map((loop) =>
+    findLoopHighlights(park, loop).map(({ poi }) => poi),
+  );
+  return loops.map((loop, loopIndex) => {
+    const highlights = highlightsByLoop[loopIndex];
+    const otherHighlights = highlightsByLoop.filter((_, index) => index !== loopIndex).flat();
+    const titlePoi = loop.trail
+      ? null
+      : (highlights.find((poi) => !otherHighlights.includes(poi)) ?? null);
     const [west, south, east, north] = getBounds(loop.route.geometry);
     const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
     const direction = getCompassPoint(getBearingDeg(loop.route.geometry[0], center));

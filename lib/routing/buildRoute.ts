@@ -29,28 +29,29 @@ function getSpanGeometry({ coordinates, edges }: Network, span: EdgeSpan): Coord
   return span.endOffsetM < span.startOffsetM ? path.reverse() : path;
 }
 
-/** Returns the figures of `span`. Those of a whole edge come from the park data. */
-export function measureSpan(network: Network, span: EdgeSpan): PathMetrics {
+/** Returns the figures of `span`, whose geometry is `path`. Those of a whole edge come from the park data. */
+function measureSpan(network: Network, span: EdgeSpan, path: readonly Coordinate[]): PathMetrics {
   const { lengthM, ascentM, descentM } = network.edges[span.edgeIndex];
   const signedLengthM = span.endOffsetM - span.startOffsetM;
   if (signedLengthM === lengthM) return { distanceM: lengthM, ascentM, descentM };
   if (signedLengthM === -lengthM)
     return { distanceM: lengthM, ascentM: descentM, descentM: ascentM };
-  return measurePath(getSpanGeometry(network, span));
+  return measurePath(path);
 }
 
 /** Builds the geometry and figures of consecutive `spans`, of which there must be at least one. */
 export function buildRoute(network: Network, spans: readonly EdgeSpan[]): Route {
-  const geometry = getSpanGeometry(network, spans[0]).slice(0, 1);
+  const firstPath = getSpanGeometry(network, spans[0]);
+  const geometry = [firstPath[0]];
   const route: Route = { distanceM: 0, ascentM: 0, descentM: 0, geometry, edges: [] };
   for (const span of spans) {
     const { edgeIndex, startOffsetM, endOffsetM } = span;
     if (Math.abs(endOffsetM - startOffsetM) < MIN_SEGMENT_LENGTH_M) continue;
-    const { distanceM, ascentM, descentM } = measureSpan(network, span);
+    const path = span === spans[0] ? firstPath : getSpanGeometry(network, span);
+    const { distanceM, ascentM, descentM } = measureSpan(network, span, path);
     route.distanceM += distanceM;
     route.ascentM += ascentM;
     route.descentM += descentM;
-    const path = getSpanGeometry(network, span);
     for (let index = 1; index < path.length; index++) geometry.push(path[index]);
     const edge = network.edges[edgeIndex];
     const surface = network.edgeSurfaces[edgeIndex];

@@ -2,8 +2,10 @@ import type { LatLon } from '@/lib/geo/types';
 import type { ParkData } from '@/lib/park/types';
 
 import { buildNetwork } from './buildNetwork';
+import { buildRoute } from './buildRoute';
 import { createEdgeSnapper } from './createEdgeSnapper';
 import { createRouteSearch } from './createRouteSearch';
+import { DijkstraSearch } from './DijkstraSearch';
 import { getEdgeCosts } from './getEdgeCosts';
 import { joinRoutes } from './joinRoutes';
 import type {
@@ -43,14 +45,17 @@ export function createRoutingEngine(park: Pick<ParkData, 'graph' | 'trails'>): R
       throw new RangeError(`waypoints.length must be at least 2, received ${waypoints.length}`);
     }
     const legs: Route[] = [];
+    let start = snapToNetwork(waypoints[0]);
     for (let legIndex = 0; legIndex < waypoints.length - 1; legIndex++) {
-      const end = waypoints[legIndex + 1];
-      const points = [waypoints[legIndex], ...(end.shapingPoints ?? []), end];
+      const waypoint = waypoints[legIndex + 1];
       const parts: Route[] = [];
-      for (let index = 1; index < points.length; index++) {
-        const result = measureRoute(points[index - 1], points[index]);
-        if (result.status !== 'ok') return { status: result.status, legIndex };
-        parts.push(result);
+      for (const position of [...(waypoint.shapingPoints ?? []), waypoint]) {
+        const end = snapToNetwork(position);
+        if (start === null || end === null) return { status: 'off_trail', legIndex };
+        const spans = new DijkstraSearch(network, network.edgeLengthsM, start).findPath(end);
+        if (spans === null) return { status: 'disconnected', legIndex };
+        parts.push(buildRoute(network, spans));
+        start = end;
       }
       legs.push(joinRoutes(parts));
     }

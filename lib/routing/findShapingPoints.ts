@@ -1,6 +1,7 @@
 import { getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
 import type { LatLon } from '@/lib/geo/types';
 
+import { DijkstraSearch } from './DijkstraSearch';
 import type { RoutingEngine } from './types';
 
 /** Two routes between the same points whose lengths agree this closely are the same route. */
@@ -10,16 +11,25 @@ const LENGTH_TOLERANCE_M = 1e-4;
  * Returns vertices of `path` such that the shortest route from its start through them to its end
  * is `path` itself. `path` must run along the network.
  */
-export function findShapingPoints(engine: RoutingEngine, path: readonly LatLon[]): LatLon[] {
+export function findShapingPoints(
+  { network, snapToNetwork }: RoutingEngine,
+  path: readonly LatLon[],
+): LatLon[] {
   const distancesM = getCumulativeDistancesM(path);
+
+  function isShortestRoute(startIndex: number, endIndex: number): boolean {
+    const search = new DijkstraSearch(
+      network,
+      network.edgeLengthsM,
+      snapToNetwork(path[startIndex])!,
+    );
+    const lengthM = distancesM[endIndex] - distancesM[startIndex];
+    return search.findCost(snapToNetwork(path[endIndex])!) > lengthM - LENGTH_TOLERANCE_M;
+  }
 
   function bisectPath(startIndex: number, endIndex: number): LatLon[] {
     if (endIndex - startIndex <= 1) return [];
-    const shortest = engine.measureRoute(path[startIndex], path[endIndex]);
-    const lengthM = distancesM[endIndex] - distancesM[startIndex];
-    if (shortest.status === 'ok' && Math.abs(shortest.distanceM - lengthM) < LENGTH_TOLERANCE_M) {
-      return [];
-    }
+    if (isShortestRoute(startIndex, endIndex)) return [];
     const middleIndex = Math.floor((startIndex + endIndex) / 2);
     const { lat, lon } = path[middleIndex];
     return [
