@@ -24,7 +24,7 @@ export function NearestRow({ amenity }: { amenity: NearestAmenity }): ReactEleme
   const { t } = useTranslation('hike');
   const { formatDistance, formatMovingTime } = useFormatter();
   const startDestination = useStartDestination();
-  const { type, poi, route } = amenity;
+  const { type, poi, route, isHere } = amenity;
   const movingMinutes = useMovingMinutes(route);
 
   function getSubtitle(): string {
@@ -38,7 +38,11 @@ export function NearestRow({ amenity }: { amenity: NearestAmenity }): ReactEleme
       leading={<IconTile icon={AMENITY_ICONS[type]} />}
       title={t(`nearest.types.${type}`)}
       subtitle={getSubtitle()}
-      value={`${formatDistance(route.distanceM)}\n${formatMovingTime(movingMinutes)}`}
+      value={
+        isHere
+          ? t('nearest.here')
+          : `${formatDistance(route.distanceM)}\n${formatMovingTime(movingMinutes)}`
+      }
       onPress={() => startDestination({ ...poi, poiId: poi.id }, { showDirections: true })}
     />
   );

@@ -11,8 +11,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { selectCanLocate, selectPreciseFix } from '@/lib/location/locationSelectors';
+import { locateStore } from '@/lib/stores/locateStore';
 import { locationStore } from '@/lib/stores/locationStore';
-import { sheetStore } from '@/lib/stores/sheetStore';
+import { selectTopSheet, sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -33,7 +34,13 @@ export function LocationReadout(): ReactElement | null {
   const fix = useAppStore(locationStore, selectPreciseFix);
   const openSheet = useAppStore(sheetStore, (state) => state.openSheet);
   const notice = useLocationNotice();
-  if (!hasPass || !canLocate) return null;
+  // The banner says the same, and "Time to here" needs the room and has its own share button.
+  const isNoticeVisible = useAppStore(locateStore, (state) => state.isNoticeVisible);
+  const isDestinationOpen = useAppStore(
+    sheetStore,
+    (state) => selectTopSheet(state)?.type === 'destination',
+  );
+  if (!hasPass || !canLocate || isNoticeVisible || isDestinationOpen) return null;
 
   const coordinates = fix && formatCoordinates(fix);
   const measurements = [

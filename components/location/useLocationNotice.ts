@@ -41,7 +41,7 @@ const APPEARANCES: Record<NoticeStatus, Pick<LocationNotice, 'icon' | 'tone'>> =
 /** Explains why there is no current position in the park, or returns null if there is one. */
 export function useLocationNotice(): LocationNotice | null {
   const { t } = useTranslation('location');
-  const { formatDistance, formatDuration } = useFormatter();
+  const { formatDuration, formatNumber } = useFormatter();
   const { links, location } = useServices();
   const status = useLocationStatus();
   const fix = useAppStore(locationStore, (state) => (status === 'ready' ? null : state.fix));
@@ -64,7 +64,7 @@ export function useLocationNotice(): LocationNotice | null {
   const titleValues = {
     // `nowMs` can be a tick behind the timer that marks the fix as stale after one minute.
     age: fix ? formatDuration(Math.max(1, getFixAgeMinutes(fix, nowMs))) : '',
-    distance: fix ? formatDistance(getDistanceToParkM(fix)) : '',
+    distanceKm: fix ? formatNumber(getDistanceToParkM(fix) / 1000) : '',
   };
 
   return {

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocationFix } from '@/components/location/useLocationFix';
+import { useLocationStatus } from '@/components/location/useLocationStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { useFormatter } from '@/lib/i18n/useFormatter';
 import { formatEmergencyCoordinates } from '@/lib/sharing/formatEmergencyCoordinates';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -13,7 +15,9 @@ import { CallEmergencyButton } from './CallEmergencyButton';
 /** Call 112, with the position as dispatchers use it. An approximate fix would mislead them. */
 export function EmergencyCard(): ReactElement {
   const { t } = useTranslation('sharing');
+  const { formatTime } = useFormatter();
   const fix = useLocationFix();
+  const isStale = useLocationStatus() === 'stale';
   return (
     <Card isPadded>
       {fix && (
@@ -24,6 +28,11 @@ export function EmergencyCard(): ReactElement {
             </AppText>
           ))}
         </View>
+      )}
+      {fix && isStale && (
+        <AppText variant="supportStrong" color="warningText">
+          {t('emergency.stale', { time: formatTime(fix.timestampMs) })}
+        </AppText>
       )}
       <AppText variant="support" color="textSecondary">
         {t(fix ? 'emergency.readOut' : 'emergency.noPosition')}

@@ -2,6 +2,8 @@ import type { LatLon } from '@/lib/geo/types';
 import type { Facility, Poi } from '@/lib/park/types';
 import type { Route, RoutingEngine } from '@/lib/routing/types';
 
+import { hasArrived } from './getRemainingRoute';
+
 export const AMENITY_TYPES = [
   'campfire',
   'shelter',
@@ -16,6 +18,8 @@ export interface NearestAmenity {
   type: AmenityType;
   poi: Poi;
   route: Route;
+  /** True if the hiker is already at `poi`. */
+  isHere: boolean;
 }
 
 const AMENITY_FILTERS: Record<AmenityType, (poi: Poi) => boolean> = {
@@ -42,7 +46,12 @@ export function findNearestAmenities(
   const findAmenity = (type: AmenityType, filter: (poi: Poi) => boolean): NearestAmenity[] =>
     search
       .findNearest(publicPois.filter(filter))
-      .map(({ target, route }) => ({ type, poi: target, route }));
+      .map(({ target, route }) => ({
+        type,
+        poi: target,
+        route,
+        isHere: hasArrived(position, target),
+      }));
 
   const amenities = AMENITY_TYPES.flatMap((type) => findAmenity(type, AMENITY_FILTERS[type]));
   const nearestStop = amenities.find(({ type }) => type === 'transit_stop');

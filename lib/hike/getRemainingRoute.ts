@@ -14,6 +14,12 @@ export const ARRIVAL_RADIUS_M = 30;
 /** A POI is reached at its `accessPoint`, which can be some way from a lake's or a hill's centre. */
 export type RouteTarget = LatLon & { accessPoint?: LatLon };
 
+export function hasArrived(position: LatLon, target: RouteTarget): boolean {
+  return [target, target.accessPoint ?? target].some(
+    (point) => getDistanceM(position, point) <= ARRIVAL_RADIUS_M,
+  );
+}
+
 /** Returns what is left of the way from `position` to `target`. */
 export function getRemainingRoute(
   engine: RoutingEngine,
@@ -21,12 +27,9 @@ export function getRemainingRoute(
   target: RouteTarget,
   paceKmh: number,
 ): RemainingRoute {
-  const routeEnd = target.accessPoint ?? target;
   const lineToTarget = getStraightLine(position, target);
-  if (Math.min(lineToTarget.distanceM, getDistanceM(position, routeEnd)) <= ARRIVAL_RADIUS_M) {
-    return { status: 'arrived', lineToTarget };
-  }
-  const result = engine.measureRoute(position, routeEnd);
+  if (hasArrived(position, target)) return { status: 'arrived', lineToTarget };
+  const result = engine.measureRoute(position, target.accessPoint ?? target);
   if (result.status !== 'ok') return { status: result.status, lineToTarget };
   return {
     status: 'ok',

@@ -7,7 +7,9 @@ import { locationStore } from './locationStore';
 import { mapStore } from './mapStore';
 
 /** Close enough to tell the paths at a junction apart. */
-const LOCATE_ZOOM = 15;
+const PRECISE_ZOOM = 15;
+/** Shows the whole accuracy circle of an approximate fix, which spans kilometres. */
+const APPROXIMATE_ZOOM = 11;
 
 interface LocateState {
   /** True while the map explains why locate-me has no current position to show. */
@@ -24,12 +26,14 @@ export const locateStore = defineStore<LocateState>((set, get, services) => {
   const location = locationStore.getStore(services);
   const map = mapStore.getStore(services);
 
-  function updateCamera({ fix }: LocationSnapshot): void {
+  function updateCamera({ access, fix }: LocationSnapshot): void {
     if (fix === null || isFarFromPark(fix)) {
       map.getState().stopTrackingLocation();
     } else if (get().isPending) {
       set({ isPending: false });
-      map.getState().trackLocation(fix, LOCATE_ZOOM);
+      map
+        .getState()
+        .trackLocation(fix, access?.permission === 'approximate' ? APPROXIMATE_ZOOM : PRECISE_ZOOM);
     } else if (map.getState().isTrackingLocation) {
       map.getState().trackLocation(fix);
     }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 import { createFix } from '@/dev/testing/hikeFixtures';
