@@ -6,18 +6,24 @@ import { ParkThumbnail } from '@/components/map/ParkThumbnail';
 import { usePark } from '@/components/ui/usePark';
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
 import { PARK_CENTER } from '@/lib/map/parkBounds';
-import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import { useTheme } from '@/lib/theme/useTheme';
 
-/** Frames the loops that start at Haukkalampi. */
+/** The routes that start at Haukkalampi, in drawing order. */
+const HERO_TRAIL_IDS = [
+  'korpinkierros',
+  'punarinnankierros',
+  'haukkalampi-haltia',
+  'haukankierros',
+];
 const HERO_RADIUS_M = 900;
 
-/** The marked trails on a tilted map that fades into the screen. Fills its parent. */
+/** Marked trails on a tilted map that fades into the screen. Fills its parent. */
 export const PassHero = memo(function PassHero(): ReactElement {
   const { colors } = useTheme();
-  const lines = usePark()
-    .trails.filter(isMarkedTrail)
-    .map(({ geometry, colour }) => ({ path: geometry, colour }));
+  const { trails } = usePark();
+  const lines = HERO_TRAIL_IDS.flatMap((trailId) => trails.filter(({ id }) => id === trailId)).map(
+    ({ geometry, colour }) => ({ path: geometry, colour }),
+  );
 
   return (
     <View aria-hidden style={styles.hero}>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,12 +17,14 @@ export function useEntitlementAlerts(): void {
   const { t } = useTranslation('pass');
   const router = useRouter();
   const services = useServices();
+  // The Pass screen states the same, and the toast would cover its buttons.
+  const isPassScreenOpen = usePathname() === '/pass';
 
   useEffect(
     () =>
       entitlementStore.getStore(services).subscribe(({ entitlement }, previous) => {
         const alert = getEntitlementAlert(previous.entitlement, entitlement);
-        if (!alert) return;
+        if (!alert || isPassScreenOpen) return;
         playWarningHaptic();
         toastStore
           .getStore(services)
@@ -33,6 +35,6 @@ export function useEntitlementAlerts(): void {
             durationMs: ALERT_DURATION_MS,
           });
       }),
-    [router, services, t],
+    [isPassScreenOpen, router, services, t],
   );
 }

@@ -54,8 +54,9 @@ test('pass: trial states', async ({ app, page }) => {
 
   await app.openSheet({ type: 'measure' });
   await skipMinutes(10);
+  await page.getByText(app.translate('pass:alerts.trial_ended')).waitFor();
+  await page.getByRole('alert').last().waitFor({ state: 'hidden' });
   await app.capture('pass-locked-sheet');
   await app.navigate('/pass');
-  await page.getByRole('alert').last().waitFor({ state: 'hidden' });
   await app.capture('pass-expired');
 });
