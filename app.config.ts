@@ -37,6 +37,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/app/adaptive-foreground.png',
       backgroundImage: './assets/app/adaptive-background.png',
     },
+    // Without it, Android may deliver the turnaround reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // The template and expo-file-system add the first three; expo-notifications links the push client.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -58,6 +58,13 @@ module.exports = defineConfig([
     ],
   },
   expoConfig,
+  // fast-check documents its default export, whose members are also named exports.
+  { files: TEST_FILES, rules: { 'import/no-named-as-default-member': 'off' } },
+  // Metro bundles an asset file only through require().
+  {
+    files: ['adapters/mapAssetModules.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

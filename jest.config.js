@@ -34,6 +34,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/dev/(preview|phone)/package.json'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
   // The first route test in a worker transforms the whole app.
   testTimeout: 120_000,

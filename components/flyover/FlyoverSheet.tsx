@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTrail } from '@/components/trails/useTrail';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -33,10 +34,7 @@ export function FlyoverSheet({ trailId }: { trailId: string }): ReactElement {
   const lastPoint = points.filter((point) => point.distanceFromStartM <= distanceM).pop();
   const nextPoint = points.find((point) => point.distanceFromStartM > distanceM);
   const isPassing = lastPoint && distanceM - lastPoint.distanceFromStartM <= PASSING_DISTANCE_M;
-  const pointText =
-    isPassing || isFinished || !nextPoint
-      ? t('passing', { name: (isFinished ? points[points.length - 1] : lastPoint)?.name })
-      : t('next', { name: nextPoint.name });
+  const namedPoint = isPassing || !nextPoint ? lastPoint : nextPoint;
 
   function renderControl(): ReactElement {
     if (isFinished)
@@ -76,9 +74,15 @@ export function FlyoverSheet({ trailId }: { trailId: string }): ReactElement {
       overlay={overlay}
     >
       <View style={styles.progress}>
-        <AppText variant="bodyMedium" numberOfLines={1}>
-          {pointText}
-        </AppText>
+        <View style={styles.point}>
+          <Badge
+            tone={namedPoint === nextPoint ? 'neutral' : 'accent'}
+            label={t(namedPoint === nextPoint ? 'next' : 'passing')}
+          />
+          <AppText variant="bodyMedium" numberOfLines={1} style={styles.pointName}>
+            {namedPoint?.name}
+          </AppText>
+        </View>
         <ProgressBar fraction={distanceM / trail.lengthM} label={t('progressLabel')} />
         <AppText variant="caption" color="textMuted" style={styles.figures}>
           {t('progress', {
@@ -94,5 +98,7 @@ export function FlyoverSheet({ trailId }: { trailId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   progress: { gap: SPACING.sm },
+  point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  pointName: { flex: 1 },
   figures: { fontVariant: ['tabular-nums'] },
 });

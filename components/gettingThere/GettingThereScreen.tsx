@@ -21,7 +21,7 @@ import { ParkingRow } from './ParkingRow';
 import { StopRow } from './StopRow';
 
 /** A parking place's sheet lists the rest. */
-const MAX_LISTED_TRAIL_COUNT = 3;
+const MAX_LISTED_TRAIL_COUNT = 2;
 
 /** The `poiId` search parameter puts the parking place and stops nearest to that POI first. */
 export function GettingThereScreen(): ReactElement {

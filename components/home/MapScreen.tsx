@@ -29,7 +29,7 @@ export function MapScreen(): ReactElement {
     <View style={styles.screen}>
       <MapCanvas onPress={handlePress} onLongPress={handleLongPress} />
       {hasControls && <MapControls isHiking={sheet !== null} />}
-      <MapTopBar isExpanded={hasControls} />
+      <MapTopBar sheet={sheet} />
       {sheet && <SheetOutlet key={JSON.stringify(sheet)} sheet={sheet} />}
     </View>
   );

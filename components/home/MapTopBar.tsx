@@ -15,12 +15,12 @@ import { TrialChip } from '@/components/pass/TrialChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchButton } from '@/components/ui/SearchButton';
 import { mapStore } from '@/lib/stores/mapStore';
+import { isHikeSheet, type SheetRoute } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { SPACING } from '@/lib/theme/layout';
 
-/** Search, battery, Settings and the banners. A detail sheet needs the room, and collapses it. */
-export function MapTopBar({ isExpanded }: { isExpanded: boolean }): ReactElement {
-  const { t } = useTranslation('map');
+/** Search, battery, Settings and the banners. An open sheet needs the room, and leaves less. */
+export function MapTopBar({ sheet }: { sheet: SheetRoute | null }): ReactElement {
   const insets = useSafeAreaInsets();
   const setTopBarHeight = useAppStore(mapStore, (state) => state.setTopBarHeight);
   return (
@@ -28,28 +28,56 @@ export function MapTopBar({ isExpanded }: { isExpanded: boolean }): ReactElement
       onLayout={(event) => setTopBarHeight(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}
     >
-      {isExpanded && (
-        <>
-          <View style={styles.row}>
-            <SearchButton isFloating />
-            <BatteryChip />
-            <IconButton
-              variant="floating"
-              icon="settings-outline"
-              label={t('settings')}
-              onPress={() => router.navigate('/settings')}
-            />
-          </View>
-          <FollowBanner />
-          <DestinationBanner />
-          <BatteryBanner />
-          <LocationBanner />
-          <TrialChip />
-          <OfflineBanner />
-          <LocationReadout />
-        </>
-      )}
+      {!sheet && <FullBar />}
+      {sheet && isHikeSheet(sheet) && <HikeBar />}
     </View>
+  );
+}
+
+function FullBar(): ReactElement {
+  const { t } = useTranslation('map');
+  return (
+    <>
+      <View style={styles.row}>
+        <SearchButton isFloating />
+        <BatteryChip />
+        <IconButton
+          variant="floating"
+          icon="settings-outline"
+          label={t('settings')}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
+      <Warnings />
+      <OfflineBanner />
+      <LocationReadout />
+    </>
+  );
+}
+
+function HikeBar(): ReactElement {
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.readout}>
+          <LocationReadout />
+        </View>
+        <BatteryChip />
+      </View>
+      <Warnings />
+    </>
+  );
+}
+
+function Warnings(): ReactElement {
+  return (
+    <>
+      <FollowBanner />
+      <DestinationBanner />
+      <BatteryBanner />
+      <LocationBanner />
+      <TrialChip />
+    </>
   );
 }
 
@@ -64,4 +92,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  readout: { flex: 1, pointerEvents: 'box-none' },
 });

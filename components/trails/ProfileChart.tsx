@@ -15,6 +15,12 @@ interface ProfileChartProps {
   onScrub(index: number, x: number): void;
 }
 
+/** The chart draws up to six grid lines, and has room for four labels. */
+function getElevationLabelStepM([lowM, highM]: Profile['elevationDomain']): number {
+  if (highM - lowM <= 60) return 20;
+  return highM - lowM <= 120 ? 40 : 50;
+}
+
 export const ProfileChart = memo(function ProfileChart({
   profile,
   width,
@@ -32,6 +38,7 @@ export const ProfileChart = memo(function ProfileChart({
         ? formatter.formatMetres(index * tickStepM)
         : `${formatter.formatNumber((index * tickStepM) / 1000, tickStepM < 1000 ? 1 : 0)} km`,
     );
+    const labelStepM = getElevationLabelStepM(elevationDomain);
     return {
       data: samples,
       xKey: 'distanceM',
@@ -52,7 +59,8 @@ export const ProfileChart = memo(function ProfileChart({
       yDomain: elevationDomain,
       // The chart drops repeated labels, so each label stays only on the first sample of its tick.
       formatXLabel: (distanceM) => tickLabels[Math.floor(Number(distanceM) / tickStepM)],
-      formatYLabel: formatter.formatMetres,
+      formatYLabel: (elevationM) =>
+        elevationM % labelStepM === 0 ? formatter.formatMetres(elevationM) : '',
       showDots: false,
       showHorizontalGridLines: true,
       legend: false,

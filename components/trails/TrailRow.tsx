@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/lib/i18n/useFormatter';
@@ -25,9 +26,16 @@ export function TrailRow({ trail, onPress, isFlush }: TrailRowProps): ReactEleme
     <ListRow
       title={trail.name}
       subtitle={details.join(' · ')}
-      leading={<MarkingSymbol trail={trail} size={22} />}
+      leading={
+        <View style={styles.symbol}>
+          <MarkingSymbol trail={trail} size={22} />
+        </View>
+      }
       onPress={onPress}
       isFlush={isFlush}
     />
   );
 }
+
+// As wide as a PoiIcon, so that trail and POI rows align in one list.
+const styles = StyleSheet.create({ symbol: { width: 32, alignItems: 'center' } });

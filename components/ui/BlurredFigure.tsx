@@ -10,9 +10,9 @@ import { SvgBlur } from './SvgBlur';
 export function BlurredFigure(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width={52} height={TEXT_STYLES.figure.lineHeight}>
+    <Svg width={44} height={TEXT_STYLES.figure.lineHeight}>
       <SvgBlur radius={3.5}>
-        <Rect x={7} y={9} width={36} height={13} rx={4} fill={colors.textMuted} opacity={0.6} />
+        <Rect x={6} y={9} width={31} height={13} rx={4} fill={colors.textMuted} opacity={0.6} />
       </SvgBlur>
     </Svg>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ThemeColors } from '@/lib/theme/colors';
@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { AppText } from './AppText';
+import { DenseButtonContext } from './ButtonRow';
 import { createThemedStyles } from './createThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -53,6 +54,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isDense = useContext(DenseButtonContext);
   const labelColor = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
   const hasDisabledFill = isDisabled && variant !== 'text';
   return (
@@ -66,15 +68,16 @@ export function Button({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
+        isDense && styles.dense,
         hasDisabledFill && styles.disabled,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-      {!isLoading && icon && <Icon name={icon} color={colors[labelColor]} size={19} />}
+      {!isLoading && !isDense && icon && <Icon name={icon} color={colors[labelColor]} size={19} />}
       <View style={styles.texts}>
         <AppText
-          variant={isCompact ? 'supportStrong' : 'bodyStrong'}
+          variant={isCompact || isDense ? 'supportStrong' : 'bodyStrong'}
           color={labelColor}
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={styles.label}
@@ -114,6 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
   text: { borderColor: 'transparent', minHeight: MIN_TOUCH_SIZE },
   danger: { backgroundColor: colors.errorSurface, borderColor: colors.errorSurface },
   compact: { minHeight: MIN_TOUCH_SIZE },
+  dense: { paddingHorizontal: SPACING.xs + 2 },
   disabled: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
   texts: { flexShrink: 1 },
   label: { textAlign: 'center' },

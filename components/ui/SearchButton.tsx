@@ -9,12 +9,14 @@ import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /** Looks like a search field and opens the Search screen. */
 export function SearchButton({ isFloating = false }: { isFloating?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       aria-label={t('search')}
@@ -23,7 +25,7 @@ export function SearchButton({ isFloating = false }: { isFloating?: boolean }): 
     >
       <Icon name="search" color={colors.textSecondary} />
       <AppText color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
-        {t('searchPlaceholder')}
+        {t(isFloating && isNarrow ? 'searchShort' : 'searchPlaceholder')}
       </AppText>
     </Touchable>
   );

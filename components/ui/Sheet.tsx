@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import {
   useImperativeHandle,
   useMemo,
@@ -9,17 +12,18 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraTarget, MapOverlay } from '@/lib/map/types';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
-import { RADIUS, SHEET_GUTTER, SPACING } from '@/lib/theme/layout';
+import { FLOATING_SHADOW, RADIUS, SHEET_GUTTER, SPACING } from '@/lib/theme/layout';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Dock } from './Dock';
 import { FULL_INDEX, getSheetStops, HALF_INDEX, PEEK_INDEX } from './getSheetStops';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { useLayoutHeight } from './useLayoutHeight';
 import { useSheetMapEffects } from './useSheetMapEffects';
 
 export interface SheetHandle {
@@ -53,13 +57,13 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const screenHeight = useSafeAreaFrame().height;
   const closeSheet = useAppStore(sheetStore, (state) => state.closeSheet);
   const [stopIndex, setStopIndex] = useState(HALF_INDEX);
   const [collapseCount, setCollapseCount] = useState(0);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [dockHeight, setDockHeight] = useState(0);
+  const [screenHeight, handleScreenLayout] = useLayoutHeight();
+  const [headerHeight, handleHeaderLayout] = useLayoutHeight();
+  const [contentHeight, handleContentLayout] = useLayoutHeight();
+  const [dockHeight, handleDockLayout] = useLayoutHeight();
 
   const stops = useMemo(
     () =>
@@ -76,9 +80,9 @@ export function Sheet({
     overlay,
     cameraTarget,
     collapseCount,
-    isMeasured: headerHeight > 0 && contentHeight > 0,
+    isMeasured: Math.min(screenHeight, headerHeight, contentHeight, dockHeight) > 0,
     // The full stop hides the map, so the camera keeps the framing of the half stop.
-    coveredHeight: stops[Math.min(stopIndex, HALF_INDEX)] + dockHeight,
+    coveredHeight: stops[Math.min(stopIndex, HALF_INDEX)],
   });
 
   useImperativeHandle(ref, () => ({
@@ -90,11 +94,12 @@ export function Sheet({
 
   const isFull = stopIndex === FULL_INDEX;
   return (
-    <View style={styles.container}>
+    <View onLayout={handleScreenLayout} style={styles.container}>
       <BottomSheet
         index={stopIndex}
         snapPoints={stops}
-        bottomInset={dockHeight}
+        // The sheet mounts unmeasured and flat; its first real stops then raise it.
+        animateOnMount={false}
         enableDynamicSizing={false}
         enableOverDrag={false}
         // Horizontal drags belong to the elevation profile.
@@ -102,11 +107,14 @@ export function Sheet({
         failOffsetX={[-12, 12]}
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={SheetBackground}
         handleComponent={null}
         backgroundStyle={styles.background}
         onChange={(index) => setStopIndex(Math.max(index, PEEK_INDEX))}
       >
-        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+        <View onLayout={handleHeaderLayout}>
           <Pressable
             role="button"
             aria-label={t(isFull ? 'shrinkSheet' : 'expandSheet')}
@@ -118,33 +126,32 @@ export function Sheet({
           </Pressable>
           <SheetHeader {...headerProps} onClose={onClose ?? closeSheet} />
         </View>
-        <BottomSheetScrollView>
-          <View
-            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-            style={styles.content}
-          >
+        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: dockHeight }}>
+          <View onLayout={handleContentLayout} style={styles.content}>
             {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <Dock
-        onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
-        style={[styles.dock, !actions && styles.emptyDock]}
-      >
+      <Dock onLayout={handleDockLayout} style={[styles.dock, !actions && styles.emptyDock]}>
         {actions}
       </Dock>
     </View>
   );
 }
 
+/** Replaces the library's background, which announces itself to screen readers in English. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.14)',
+    boxShadow: FLOATING_SHADOW,
   },
   handleArea: { alignSelf: 'center', paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xl },
   handle: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.border },

@@ -17,10 +17,12 @@ export interface SheetHeaderProps {
   /** The accessibility label of the close button. */
   closeLabel?: string;
   onClose(): void;
+  /** Adds a button that hides the sheet without ending what it shows. */
+  onMinimize?(): void;
 }
 
 /** A longer title drops to a smaller size, so that long Finnish names wrap between words. */
-const MAX_LARGE_TITLE_LENGTH = 20;
+const MAX_LARGE_TITLE_LENGTH = 16;
 
 export function SheetHeader({
   title,
@@ -29,6 +31,7 @@ export function SheetHeader({
   headerActions,
   closeLabel,
   onClose,
+  onMinimize,
 }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -49,6 +52,9 @@ export function SheetHeader({
           </AppText>
         </View>
         {headerActions}
+        {onMinimize && (
+          <IconButton icon="chevron-down" label={t('minimizeSheet')} onPress={onMinimize} />
+        )}
         <IconButton icon="close" label={closeLabel ?? t('close')} onPress={onClose} />
       </View>
       {subtitle}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/layout';
 
 import { AppText } from './AppText';
 import { BlurredFigure } from './BlurredFigure';
 import { createThemedStyles } from './createThemedStyles';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export interface Stat {
   label: string;
@@ -15,33 +16,38 @@ export interface Stat {
 
 /** Splits a figure so that odd indices hold its words, such as "km" or "min". */
 const UNIT_PATTERN = /(\s?[a-zåäö]+\s?)/i;
-const DIVIDER_OFFSET = SPACING.md + 1;
+const DIVIDER_WIDTH = 1;
 
 /** Large figures side by side, with dividers. They wrap where the row is too narrow. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
+  const indent = isNarrow ? SPACING.sm : SPACING.md;
   return (
+    // The row starts left of the clip, which hides the first divider of every wrapped line.
     <View style={styles.clip}>
-      <View style={styles.row}>
+      <View style={[styles.row, { marginLeft: -indent - DIVIDER_WIDTH }]}>
         {stats.map(({ label, value }) => (
           <View
             key={label}
             accessible
             aria-label={value === null ? label : `${label}: ${value}`}
-            style={styles.stat}
+            style={[styles.stat, { paddingLeft: indent }]}
           >
-            {value === null ? (
-              <BlurredFigure />
-            ) : (
-              <AppText variant="figure">
-                {value.split(UNIT_PATTERN).map((part, index) => (
-                  <AppText key={index} variant="figure" style={index % 2 === 1 && styles.unit}>
-                    {part}
-                  </AppText>
-                ))}
-              </AppText>
-            )}
-            <AppText variant="caption" color="textMuted">
+            <View style={styles.figure}>
+              {value === null ? (
+                <BlurredFigure />
+              ) : (
+                <AppText variant="figure" style={isNarrow && styles.narrowFigure}>
+                  {value.split(UNIT_PATTERN).map((part, index) => (
+                    <Text key={index} style={index % 2 === 1 && styles.unit}>
+                      {part}
+                    </Text>
+                  ))}
+                </AppText>
+              )}
+            </View>
+            <AppText variant="caption" color="textMuted" style={isNarrow && styles.narrowLabel}>
               {label}
             </AppText>
           </View>
@@ -52,16 +58,18 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The row starts left of the clip, which hides the first divider of every wrapped line.
   clip: { overflow: 'hidden' },
-  row: { marginLeft: -DIVIDER_OFFSET, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   stat: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
-    borderLeftWidth: 1,
+    paddingRight: 2,
+    borderLeftWidth: DIVIDER_WIDTH,
     borderLeftColor: colors.border,
   },
-  unit: { fontSize: 17, color: colors.textSecondary },
+  // A unit can make its line slightly taller; the shared height keeps the labels level.
+  figure: { minHeight: 35, justifyContent: 'center' },
+  unit: { fontSize: 16, color: colors.textSecondary },
+  narrowFigure: { fontSize: 23 },
+  narrowLabel: { fontSize: 11 },
 }));

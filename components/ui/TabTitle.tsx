@@ -24,6 +24,12 @@ export function TabTitle({ title, actions }: { title: string; actions?: ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: SPACING.lg, flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  texts: { flex: 1 },
+  row: {
+    paddingTop: SPACING.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -17,7 +17,7 @@ const HALF_SCREEN_FRACTION = 0.6;
 /** The strip of map that stays visible above the full stop. */
 const FULL_TOP_MARGIN = 8;
 
-/** Returns the peek, half and full heights above the dock. They always increase strictly. */
+/** Returns the peek, half and full heights, dock included. They always increase strictly. */
 export function getSheetStops({
   screenHeight,
   topInset,
@@ -25,10 +25,10 @@ export function getSheetStops({
   contentHeight,
   dockHeight,
 }: SheetMeasurements): [number, number, number] {
-  const fittedHeight = headerHeight + contentHeight;
-  const maxHalfHeight = screenHeight * HALF_SCREEN_FRACTION - dockHeight;
-  const maxFullHeight = screenHeight - topInset - FULL_TOP_MARGIN - dockHeight;
-  const peek = Math.max(Math.round(headerHeight), 1);
+  const fittedHeight = headerHeight + contentHeight + dockHeight;
+  const maxHalfHeight = screenHeight * HALF_SCREEN_FRACTION;
+  const maxFullHeight = screenHeight - topInset - FULL_TOP_MARGIN;
+  const peek = Math.max(Math.round(headerHeight + dockHeight), 1);
   const half = Math.max(Math.round(Math.min(fittedHeight, maxHalfHeight)), peek + 1);
   const full = Math.max(Math.round(Math.min(fittedHeight, maxFullHeight)), half + 1);
   return [peek, half, full];

@@ -15,6 +15,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.VIBRATE',
   'com.android.vending.BILLING',
 ];

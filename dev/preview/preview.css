@@ -93,3 +93,7 @@
     display: none;
   }
 }
+/* Without a GPU, Chromium culls the mirror image of whatever covers the canvas. A skewed layer is never culled. */
+.maplibregl-canvas {
+  transform: rotate(0.001deg);
+}

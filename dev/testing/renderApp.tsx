@@ -34,6 +34,8 @@ export async function renderApp({
   }
   const view = renderRouter('./app', { initialUrl: url, wrapper: Wrapper });
   await advanceTime();
+  // Otherwise an assertion that something is absent would pass on the error screen.
+  expect(view.queryByText('Something went wrong')).toBeNull();
 
   return {
     services,
@@ -45,7 +47,10 @@ export async function renderApp({
     /** Kills the app and launches it again: the fakes keep their state, the stores do not. */
     restart(options: Pick<RenderOptions, 'url'> = {}) {
       view.unmount();
+      // Clearing the timers also rewinds the fake clock.
+      const nowMs = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
       return renderApp({ ...options, services: { ...services } });
     },
   };

@@ -86,6 +86,13 @@ export class AppDriver {
   }
 
   async capture(name: string) {
+    // Playwright scrolls clipped views to reach a target, which a phone never does.
+    await this.page.evaluate(() => {
+      for (const element of document.querySelectorAll('div')) {
+        if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden')
+          element.scrollTop = 0;
+      }
+    });
     const isMapVisible = await this.page.locator('.maplibregl-canvas').isVisible();
     if (isMapVisible) await this.waitForMap();
     await this.page.waitForTimeout(ANIMATION_MS);

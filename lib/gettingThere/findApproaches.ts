@@ -8,9 +8,12 @@ export interface Approach {
   walk: PathMetrics;
 }
 
+/** A stop that may have no service is worth offering only if it saves this much walking. */
+const MIN_SEASONAL_SAVING_M = 1000;
+
 /**
- * Returns the parking place and the stop nearest to `destination` along the network. A stop whose
- * service may be seasonal is followed by the nearest stop whose service is not.
+ * Returns the parking place and the all-year stop nearest to `destination` along the network.
+ * A much nearer stop whose service may be seasonal comes between the two.
  */
 export function findApproaches(
   engine: RoutingEngine,
@@ -20,18 +23,17 @@ export function findApproaches(
   const search = engine.searchFrom(destination);
   if (!search) return [];
 
-  const stops = pois.filter(({ transitStop }) => transitStop !== null);
-  const nearest = [
-    ...search.findNearest(pois.filter(({ category }) => category === 'parking')),
-    ...search.findNearest(stops),
-  ];
-  if (nearest.some(({ target }) => target.transitStop?.isSeasonal)) {
-    nearest.push(
-      ...search.findNearest(stops.filter(({ transitStop }) => !transitStop?.isSeasonal)),
-    );
-  }
+  const parkings = search.findNearest(pois.filter(({ category }) => category === 'parking'));
+  const allYearStops = search.findNearest(
+    pois.filter(({ transitStop }) => transitStop?.isSeasonal === false),
+  );
+  const allYearDistanceM = allYearStops[0]?.route.distanceM ?? Infinity;
+  const seasonalStops = search
+    .findNearest(pois.filter(({ transitStop }) => transitStop?.isSeasonal))
+    .filter(({ route }) => route.distanceM <= allYearDistanceM - MIN_SEASONAL_SAVING_M);
+
   // The search runs from the destination, so the hiker's ascent is the route's descent.
-  return nearest.map(({ target, route }) => ({
+  return [...parkings, ...seasonalStops, ...allYearStops].map(({ target, route }) => ({
     poi: target,
     walk: { distanceM: route.distanceM, ascentM: route.descentM, descentM: route.ascentM },
   }));

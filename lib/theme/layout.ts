@@ -8,5 +8,6 @@ export const MIN_TOUCH_SIZE = 44;
 /** The horizontal padding inside a sheet. */
 export const SHEET_GUTTER = 20;
 
-/** The `boxShadow` of anything that floats over the map. */
-export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.16)';
+/** The `boxShadow` of anything that floats over the map. Its light rim shows in the dark theme. */
+export const FLOATING_SHADOW =
+  '0 0 0 1px rgba(255, 255, 255, 0.13), 0 2px 10px rgba(0, 0, 0, 0.16)';

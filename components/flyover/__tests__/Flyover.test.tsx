@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as Reanimated from 'react-native-reanimated';
 
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { mapStore } from '@/lib/stores/mapStore';
+
+const { useReducedMotion } = jest.requireMock('react-native-reanimated');
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -17,7 +18,7 @@ async function startFlyover() {
   return { services, getMapState: () => mapStore.getStore(services).getState() };
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => useReducedMotion.mockReturnValue(false));
 
 test('offline, the button shows a tooltip and starts nothing', async () => {
   await renderApp();
@@ -65,7 +66,7 @@ test('closing levels the camera and removes the marker', async () => {
 });
 
 test('with reduced motion the camera cuts from place to place', async () => {
-  jest.spyOn(Reanimated, 'useReducedMotion').mockReturnValue(true);
+  useReducedMotion.mockReturnValue(true);
   const { getMapState } = await startFlyover();
   const firstCursor = getMapState().cursor;
   await pressButton('Go to the next place');

@@ -28,7 +28,7 @@ test("Android's back button closes the top sheet first", async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const app = await renderApp();
   await app.openSheet(TRAIL_SHEET);
-  fireEvent.press(screen.getByRole('button', { name: /^Mustalampi/ }));
+  fireEvent.press(screen.getAllByRole('button', { name: /^Mustalampi/ })[0]);
   await advanceTime();
 
   // Android calls the newest listener first, and stops at the first that returns true.

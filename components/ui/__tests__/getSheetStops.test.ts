@@ -5,11 +5,11 @@ import { getSheetStops } from '../getSheetStops';
 const PHONE = { screenHeight: 800, topInset: 40, headerHeight: 100, dockHeight: 80 };
 
 test('short content fits the half stop', () => {
-  expect(getSheetStops({ ...PHONE, contentHeight: 150 })[1]).toBe(250);
+  expect(getSheetStops({ ...PHONE, contentHeight: 150 })[1]).toBe(330);
 });
 
 test('long content leaves the map visible at the half stop and clears the status bar at the full stop', () => {
-  expect(getSheetStops({ ...PHONE, contentHeight: 2000 })).toEqual([100, 400, 672]);
+  expect(getSheetStops({ ...PHONE, contentHeight: 2000 })).toEqual([180, 480, 752]);
 });
 
 test('the stops always increase', () => {

@@ -34,6 +34,14 @@ test('a seasonal stop is followed by a stop on line 245', () => {
   expect(alternative.poi.transitStop.lines).toContain('245');
 });
 
+test('a seasonal stop that saves little walking is left out', () => {
+  const approaches = getApproaches(findPoi(park, 'haukkalampi-parking').accessPoint);
+  expect(approaches.map(({ poi }) => poi.id)).toEqual([
+    'haukkalampi-parking',
+    'haukkalammentie-bus-stop',
+  ]);
+});
+
 test('the walk is measured from the stop towards the destination', () => {
   const destination = findPoi(park, 'mustalampi-campfire').accessPoint;
   const { poi, walk } = getApproaches(destination).at(-1);
