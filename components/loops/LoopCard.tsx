@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { ParkThumbnail } from '@/components/map/ParkThumbnail';
 import { SurfaceBar } from '@/components/measure/SurfaceBar';
 import { MarkingLabel } from '@/components/trails/MarkingLabel';
-import { RouteStats } from '@/components/trails/RouteStats';
 import { useMovingMinutes } from '@/components/trails/useMovingMinutes';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { StatRow } from '@/components/ui/StatRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import type { DescribedLoop } from '@/lib/loops/describeLoops';
@@ -31,9 +31,9 @@ interface LoopCardProps {
 }
 
 export function LoopCard({ loop, startPoi, isBest, onPress }: LoopCardProps): ReactElement {
-  const { t } = useTranslation(['loops', 'measure']);
+  const { t } = useTranslation(['loops', 'measure', 'trails']);
   const { colors } = useTheme();
-  const { formatDistance, formatMovingTime } = useFormatter();
+  const { formatDistance, formatMovingTime, formatMetres } = useFormatter();
   const { route, trail, titlePoi, highlights } = loop;
   const movingMinutes = useMovingMinutes(route);
   const colour = trail?.colour ?? colors.accentFill;
@@ -57,11 +57,16 @@ export function LoopCard({ loop, startPoi, isBest, onPress }: LoopCardProps): Re
       ? [t('card.retraced', { distance: formatDistance(repeatedM) })]
       : []),
   ];
+  // A loop descends as much as it climbs, so the descent is left out.
+  const stats = [
+    { label: t('trails:stats.distance'), value: formatDistance(route.distanceM) },
+    { label: t('trails:stats.movingTime'), value: formatMovingTime(movingMinutes) },
+    { label: t('trails:stats.ascent'), value: formatMetres(route.ascentM) },
+  ];
   const markedSummary = `${t('measure:surfaces.marked')} ${formatDistance(getSurfaceBreakdown(route).marked)}`;
   const label = [
     title,
-    formatDistance(route.distanceM),
-    formatMovingTime(movingMinutes),
+    ...stats.map((stat) => `${stat.label} ${stat.value}`),
     markedSummary,
     ...notes,
   ].join(', ');
@@ -81,7 +86,7 @@ export function LoopCard({ loop, startPoi, isBest, onPress }: LoopCardProps): Re
             </View>
             <Icon name="chevron-forward" color={colors.textMuted} />
           </View>
-          <RouteStats metrics={route} />
+          <StatRow stats={stats} />
           <SurfaceBar route={route} />
           {notes.length > 0 && (
             <AppText variant="support" color="textSecondary">

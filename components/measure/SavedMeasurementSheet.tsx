@@ -2,7 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHasPass } from '@/components/pass/useHasPass';
-import { SavedRecordActions } from '@/components/saved/SavedRecordActions';
+import { DeleteSavedButton } from '@/components/saved/DeleteSavedButton';
+import { RenameSavedButton } from '@/components/saved/RenameSavedButton';
 import { ElevationProfile } from '@/components/trails/ElevationProfile';
 import { LockedProfile } from '@/components/trails/LockedProfile';
 import { RouteStats } from '@/components/trails/RouteStats';
@@ -37,7 +38,7 @@ function MeasurementRecordSheet({ measurement }: { measurement: SavedMeasurement
     <Sheet
       eyebrow={t('savedMeasurement.eyebrow')}
       title={name}
-      headerActions={<SavedRecordActions kind="measurement" id={id} name={name} />}
+      headerActions={<RenameSavedButton kind="measurement" id={id} name={name} />}
       overlay={overlay}
       cameraTarget={cameraTarget}
       actions={
@@ -56,6 +57,7 @@ function MeasurementRecordSheet({ measurement }: { measurement: SavedMeasurement
       {route && (hasPass ? <ElevationProfile path={route.geometry} /> : <LockedProfile />)}
       {route && hasPass && <RouteDetails name={name} route={route} waypoints={waypoints} />}
       <WaypointTimeline slots={waypoints} legsBySlot={hasPass ? legsBySlot : []} />
+      <DeleteSavedButton kind="measurement" id={id} name={name} />
     </Sheet>
   );
 }

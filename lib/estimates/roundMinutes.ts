@@ -1,5 +1,5 @@
 /** A finer step would suggest more precision than a pace preset has. */
-export const ROUNDING_STEP_MINUTES = 5;
+const ROUNDING_STEP_MINUTES = 5;
 
 /** Rounds `minutes` to the step in which every time estimate is displayed. */
 export function roundMinutes(minutes: number): number {

@@ -3,7 +3,7 @@ import type { Poi } from '@/lib/park/types';
 import type { Route } from '@/lib/routing/types';
 
 /** On a thumbnail that frames a loop, one symbol is about this fraction of the loop's length. */
-const MIN_SPACING_FRACTION = 0.08;
+const MIN_SPACING_FRACTION = 0.06;
 
 /** Returns `pois` without those whose symbol would overlap an earlier one on a thumbnail of `route`. */
 export function selectSpacedPois(route: Route, pois: readonly Poi[]): Poi[] {

@@ -13,7 +13,7 @@ import type { Loop, LoopCandidate, LoopRequest, LoopResult } from './types';
 
 const MAX_LOOP_COUNT = 3;
 /** Two loops are clearly different if they share at most half of the shorter one. */
-export const MAX_SHARED_FRACTION = 0.5;
+const MAX_SHARED_FRACTION = 0.5;
 
 function isClearlyDifferent(first: LoopCandidate, second: LoopCandidate): boolean {
   const firstRepeatedM = first.repeatedFraction * first.distanceM;

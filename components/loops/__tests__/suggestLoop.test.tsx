@@ -4,7 +4,7 @@ import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { storedMeasurements } from '@/lib/saved/savedRecords';
 
 const SEARCH_TIME_MS = 100;
-const FIGURE_LABEL = /^(Distance|Moving time|Up|Down):/;
+const FIGURE_LABEL = /^(Distance|Moving time|Up):/;
 const CARD_LABEL = /Marked trails/;
 
 async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
 import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
@@ -7,69 +7,31 @@ import { createSavedMeasurement, createSavedPlace } from '@/dev/testing/savedFix
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
 import { measurePath } from '@/lib/geo/measurePath';
 import { projectOntoPath } from '@/lib/geo/projectOntoPath';
-import type { LatLon } from '@/lib/geo/types';
 import { createFormatter } from '@/lib/i18n/createFormatter';
 import { findPoi } from '@/lib/park/findPoi';
-import { findTrail } from '@/lib/park/findTrail';
-import { loadParkData } from '@/lib/park/loadParkData';
 import { storedMeasurements, storedPlaces } from '@/lib/saved/savedRecords';
 import { measureStore } from '@/lib/stores/measureStore';
 
-type App = Awaited<ReturnType<typeof renderApp>>;
+import {
+  CAMPFIRE,
+  DISCONNECTED_POSITION,
+  END,
+  getFigureLabels,
+  getStopLabels,
+  LEAN_TO,
+  openMeasure,
+  park,
+  PARKING,
+  pickFromList,
+  planThreeStops,
+  pressButton,
+  pressMap,
+  START,
+  STRETCH,
+  TRAIL_PATH,
+} from './measureTestHelpers';
 
-const park = loadParkData();
 const { formatDistance, formatDuration } = createFormatter('en');
-const TRAIL_PATH = findTrail(park, 'haukankierros')!.geometry;
-/** A stretch of the trail that has no shortcut. */
-const STRETCH = TRAIL_PATH.slice(10, 70);
-const [START, END] = [STRETCH[0], STRETCH[STRETCH.length - 1]];
-const PARKING = findPoi(park, 'haukkalampi-parking')!;
-const CAMPFIRE = findPoi(park, 'mustalampi-campfire')!;
-const LEAN_TO = findPoi(park, 'takala-lean-to')!;
-/** A footpath by the lake Levo-Antias that joins no other. */
-const DISCONNECTED_POSITION = { lat: 60.326448, lon: 24.546643 };
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-  await advanceTime();
-}
-
-async function pressMap({ services }: App, position: LatLon, poiId?: string): Promise<void> {
-  act(() => services.map.press(position, { poiId }));
-  await advanceTime();
-}
-
-async function openMeasure(services = createFakeServices()): Promise<App> {
-  const app = await renderApp({ services, hasPass: true, isOnline: false });
-  await pressButton('Measure');
-  return app;
-}
-
-async function pickFromList(name: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText('Search places'), name);
-  await pressButton(new RegExp(`^${name}`));
-}
-
-function getStopLabels(): string[] {
-  return screen
-    .getAllByLabelText(/^Stop [A-T]:/)
-    .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(', ')[0]);
-}
-
-function getFigureLabels(): string[] {
-  return screen
-    .getAllByLabelText(/^(Distance|Moving time|Up|Down):/)
-    .map(({ props }) => props['aria-label']);
-}
-
-async function planThreeStops(): Promise<App> {
-  const app = await openMeasure();
-  await pressMap(app, PARKING, PARKING.id);
-  await pressMap(app, CAMPFIRE, CAMPFIRE.id);
-  await pressButton('Add stop');
-  await pickFromList(LEAN_TO.name);
-  return app;
-}
 
 describe('Point sheet', () => {
   it('acceptance 4: a long press on a trail shows 5-decimal coordinates and the altitude, offline', async () => {
