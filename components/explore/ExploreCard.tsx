@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 
 interface ExploreCardProps {
@@ -16,6 +17,9 @@ interface ExploreCardProps {
   onPress(): void;
 }
 
+/** A longer title drops to a smaller size, so that it stays on one line or wraps between words. */
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 export function ExploreCard({
   title,
   accessibilityLabel,
@@ -24,12 +28,13 @@ export function ExploreCard({
   children,
   onPress,
 }: ExploreCardProps): ReactElement {
+  const isTitleSmall = useIsNarrowScreen() || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <Card>
       <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.body}>
         <View style={styles.thumbnail}>{thumbnail}</View>
         <View style={styles.texts}>
-          <AppText variant="heading" style={styles.title}>
+          <AppText variant="heading" style={[styles.title, isTitleSmall && styles.smallTitle]}>
             {title}
           </AppText>
           {children}
@@ -46,5 +51,6 @@ const styles = StyleSheet.create({
   thumbnail: { width: '31%', maxWidth: 140 },
   texts: { flex: 1, padding: SPACING.md, justifyContent: 'center', gap: 2 },
   title: { marginRight: MIN_TOUCH_SIZE - SPACING.lg },
+  smallTitle: { fontSize: 20, lineHeight: 24 },
   saveButton: { position: 'absolute', top: 2, right: 0 },
 });

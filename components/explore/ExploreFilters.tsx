@@ -8,8 +8,8 @@ import {
   EXPLORE_POI_CATEGORIES,
   LENGTH_RANGES,
   type ExploreFilter,
-  type LengthRangeId,
 } from '@/lib/explore/getExploreSections';
+import { SPACING } from '@/lib/theme/layout';
 import { POI_STYLES } from '@/lib/theme/poiStyles';
 
 import { ChipRow } from './ChipRow';
@@ -18,6 +18,8 @@ interface ExploreFiltersProps {
   filter: ExploreFilter;
   onChange(filter: ExploreFilter): void;
 }
+
+const LENGTH_RANGE_IDS = ['short', 'medium', 'long'] as const;
 
 export function ExploreFilters({ filter, onChange }: ExploreFiltersProps): ReactElement {
   const { t } = useTranslation('explore');
@@ -40,19 +42,20 @@ export function ExploreFilters({ filter, onChange }: ExploreFiltersProps): React
           />
         ))}
       </ChipRow>
-      {filter.category === 'trails' ? (
-        <ChipRow label={t('length.label')}>
-          {(Object.keys(LENGTH_RANGES) as LengthRangeId[]).map((lengthRangeId) => (
+      <View style={styles.refinements}>
+        {filter.category === 'trails' ? (
+          LENGTH_RANGE_IDS.map((id) => (
             <Chip
-              key={lengthRangeId}
-              label={t(`length.${lengthRangeId}`, LENGTH_RANGES[lengthRangeId])}
-              isSelected={filter.lengthRangeId === lengthRangeId}
-              onPress={() => onChange({ ...filter, lengthRangeId })}
+              key={id}
+              role="checkbox"
+              label={t(`length.${id}`, LENGTH_RANGES[id])}
+              isSelected={filter.lengthRangeId === id}
+              onPress={() =>
+                onChange({ ...filter, lengthRangeId: filter.lengthRangeId === id ? 'any' : id })
+              }
             />
-          ))}
-        </ChipRow>
-      ) : (
-        <View style={styles.checkboxRow}>
+          ))
+        ) : (
           <Chip
             role="checkbox"
             icon={LESSER_KNOWN_ICON}
@@ -60,10 +63,12 @@ export function ExploreFilters({ filter, onChange }: ExploreFiltersProps): React
             isSelected={filter.isHiddenOnly}
             onPress={() => onChange({ ...filter, isHiddenOnly: !filter.isHiddenOnly })}
           />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ checkboxRow: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  refinements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -12,7 +12,7 @@ import { ShortcutCard } from './ShortcutCard';
 
 /** The entry to loop suggestions, and the park's rules, which expand in place. */
 export function ExploreShortcuts(): ReactElement {
-  const { t } = useTranslation(['explore', 'pois']);
+  const { t } = useTranslation(['explore', 'pois', 'measure']);
   const hasPass = useHasPass();
   const requirePass = useRequirePass();
   const [areRulesExpanded, setAreRulesExpanded] = useState(false);
@@ -20,7 +20,7 @@ export function ExploreShortcuts(): ReactElement {
     <>
       <View style={styles.row}>
         <ShortcutCard
-          label={t('suggestLoop')}
+          label={t('measure:suggestLoop')}
           icon="material:map-marker-path"
           endIcon={hasPass ? 'chevron-forward' : 'lock-closed'}
           accessibilityHint={hasPass ? undefined : t('pois:needsPass')}

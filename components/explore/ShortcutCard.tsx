@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
 
@@ -26,6 +27,7 @@ export function ShortcutCard({
 }: ShortcutCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       aria-label={label}
@@ -34,7 +36,7 @@ export function ShortcutCard({
       onPress={() => onPress()}
       style={styles.card}
     >
-      <Icon name={icon} color={colors.accentText} size={19} />
+      {!isNarrow && <Icon name={icon} color={colors.accentText} size={19} />}
       <AppText variant="supportStrong" color="accentText" style={styles.label}>
         {label}
       </AppText>

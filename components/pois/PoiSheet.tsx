@@ -14,6 +14,7 @@ import { PoiActions } from './PoiActions';
 import { PoiBadges } from './PoiBadges';
 import { PoiLinkList } from './PoiLinkList';
 import { PoiTrailList } from './PoiTrailList';
+import { SuggestLoopButton } from './SuggestLoopButton';
 import { TransitStopDetails } from './TransitStopDetails';
 import { usePoi } from './usePoi';
 
@@ -34,6 +35,7 @@ export function PoiSheet({ poiId }: { poiId: string }): ReactElement {
     [lat, lon, name, poiId],
   );
 
+  const isTrailhead = poi.category === 'parking' || poi.category === 'transit';
   const hasFireSite = poi.category === 'campfire' || poi.facilities.includes('campfire');
   return (
     <Sheet
@@ -51,6 +53,7 @@ export function PoiSheet({ poiId }: { poiId: string }): ReactElement {
       <FacilityList facilities={poi.facilities} />
       {hasFireSite && <FireWarningNote />}
       <PoiTrailList poi={poi} />
+      {isTrailhead && <SuggestLoopButton poiId={poiId} />}
       <PoiLinkList links={poi.links} />
     </Sheet>
   );

@@ -17,7 +17,7 @@ test('explore', async ({ app, page }) => {
   await pressControl('radio', 'category.parking');
   await app.capture('explore-empty');
   await pressControl('radio', 'category.trails');
-  await page.getByRole('radio', { name: '5+ km' }).click();
+  await page.getByRole('checkbox', { name: '5+ km' }).click();
   await page
     .getByText(app.translate('explore:unmarkedNote'))
     .evaluate((note) => note.scrollIntoView({ block: 'center' }));

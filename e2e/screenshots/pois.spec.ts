@@ -14,12 +14,16 @@ test('places without the pass, offline', async ({ app, page }) => {
 
 test('places with the pass, online', async ({ app, page }) => {
   await app.open({ isOnline: true });
-  await app.setFake('location', { permission: 'precise' });
+  await app.setFake('location', {
+    permission: 'precise',
+    position: { lat: 60.30972, lon: 24.51698 },
+  });
   await app.openSheet({ type: 'poi', poiId: 'kattila-bus-stop' });
   await app.capture('poi-seasonal-stop');
   await app.openSheet({ type: 'poi', poiId: 'haltia-bus-stop' });
   await app.capture('poi-stop');
   await page.evaluate(() => window.kaarna.buyPass());
   await app.openSheet({ type: 'poi', poiId: 'suolikas-lake' });
+  await page.getByText(app.translate('hike:fromYou')).waitFor();
   await app.capture('poi-time-left');
 });

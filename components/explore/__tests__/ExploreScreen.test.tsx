@@ -24,9 +24,16 @@ test('a place card opens the place on the map', async () => {
 
 test('the length filter hides longer trails', async () => {
   await renderApp({ url: '/explore' });
-  await pressControl('Under 3 km', 'radio');
+  await pressControl('Under 3 km', 'checkbox');
   expect(screen.getByText('Punarinnankierros')).toBeOnTheScreen();
   expect(screen.queryByText('Korpinkierros')).toBeNull();
+});
+
+test('pressing the selected length again clears it', async () => {
+  await renderApp({ url: '/explore' });
+  await pressControl('Under 3 km', 'checkbox');
+  await pressControl('Under 3 km', 'checkbox');
+  expect(screen.getByText('Korpinkierros')).toBeOnTheScreen();
 });
 
 test('the lesser-known filter hides well-known places', async () => {

@@ -4,6 +4,7 @@ import { createFakeServices } from '@/dev/createFakeServices';
 import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import type { LatLon } from '@/lib/geo/types';
+import { i18n } from '@/lib/i18n/i18n';
 import { PARK_RULES_URL } from '@/lib/links/parkPageUrls';
 import { findPoi } from '@/lib/park/findPoi';
 import { loadParkData } from '@/lib/park/loadParkData';
@@ -90,6 +91,11 @@ test('Directions opens Getting there when the fix is far from the trails', async
   expect(app.getPathname()).toBe('/getting-there');
 });
 
+test('with the pass and a fix, the time left shows at once', async () => {
+  await openCampfireFrom(parking.accessPoint);
+  expect(screen.getByText(i18n.t('hike:fromYou'))).toBeOnTheScreen();
+});
+
 test('Directions draws the path from a fix on a trail', async () => {
   const { services } = await openCampfireFrom(parking.accessPoint);
   await pressControl('Directions');
@@ -118,4 +124,10 @@ test.each([
 test('a seasonal stop names the nearest stop on line 245', async () => {
   await openPoi('hogbacka-bus-stop');
   expect(screen.getByText(/may be seasonal.*line 245 is Nuuksionpää/)).toBeOnTheScreen();
+});
+
+test('a parking place leads to loop suggestions', async () => {
+  const app = await openPoi(parking.id, { hasPass: true });
+  await pressControl('Suggest a loop');
+  expect(app.getPathname()).toBe('/suggest-loop');
 });
