@@ -15,12 +15,10 @@ async function pickCachedFile(text: string) {
   file.create({ overwrite: true });
   file.write(text);
   // Android omits `size` if the document provider does not know it.
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ name: 'Walk.gpx', uri: file.uri, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'Walk.gpx', uri: file.uri, lastModified: 0 }],
+  });
   return { file, document: (await documents.pickDocument())! };
 }
 

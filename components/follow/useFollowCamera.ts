@@ -1,28 +1,40 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { FollowState } from '@/lib/follow/followState';
 import type { Guidance } from '@/lib/follow/getGuidance';
 import { getBounds } from '@/lib/geo/getBounds';
-import { getBoundsAround } from '@/lib/geo/getBoundsAround';
-import type { LatLon } from '@/lib/geo/types';
 import type { CameraTarget } from '@/lib/map/types';
+import { locateStore } from '@/lib/stores/locateStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
 
-/** Shows the junctions around a wrong turn. */
-const MIN_WRONG_TURN_RADIUS_M = 150;
+import { useFollowPosition } from './useFollowPosition';
 
-/** Frames the route, or the way back from where a wrong turn was noticed. Fixes do not move it. */
+/**
+ * Makes the camera track a hiker who is on the route, and returns null then. Otherwise returns
+ * what to frame: the way to the route from where it was first needed, or else the whole route.
+ */
 export function useFollowCamera(
   { route, progress }: FollowState,
   { wayToRoute }: Guidance,
-): CameraTarget {
-  const wayBack = progress.status === 'off_route' ? wayToRoute : null;
-  const [framedWayBack, setFramedWayBack] = useState(wayBack);
-  if ((framedWayBack === null) !== (wayBack === null)) setFramedWayBack(wayBack);
+): CameraTarget | null {
+  const locate = useAppStore(locateStore, (state) => state.locate);
+  const hasPosition = useFollowPosition() !== null;
+  const isOnRoute = progress.status === 'on_route';
+  const [framedWay, setFramedWay] = useState(wayToRoute);
+  if ((framedWay === null) !== (wayToRoute === null)) setFramedWay(wayToRoute);
 
-  return useMemo(() => {
-    if (!framedWayBack) return { type: 'bounds', bounds: getBounds(route.path) };
-    const rejoinPosition: LatLon = framedWayBack.path[framedWayBack.path.length - 1];
-    const radiusM = Math.max(framedWayBack.distanceM, MIN_WRONG_TURN_RADIUS_M);
-    return { type: 'bounds', bounds: getBoundsAround(rejoinPosition, radiusM) };
-  }, [route, framedWayBack]);
+  // Only the first fix counts, so a return from the background keeps a map that the hiker panned.
+  const [hasHadPosition, setHasHadPosition] = useState(hasPosition);
+  if (hasPosition && !hasHadPosition) setHasHadPosition(true);
+  const isTracking = isOnRoute && hasHadPosition;
+
+  useEffect(() => {
+    if (isTracking) locate();
+  }, [isTracking, locate]);
+
+  return useMemo(
+    () =>
+      isTracking ? null : { type: 'bounds', bounds: getBounds(framedWay?.path ?? route.path) },
+    [route, framedWay, isTracking],
+  );
 }

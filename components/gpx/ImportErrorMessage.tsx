@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { GpxError } from '@/lib/gpx/GpxError';
 import {
@@ -28,13 +31,19 @@ export function ImportErrorMessage({
     limit: MAX_WAYPOINT_COUNT,
     trackLimit: MAX_TRACK_COUNT,
   };
-  const text = [fileName, t(`errors.${code}.text`, values)].filter(Boolean).join('\n');
   return (
-    <StateMessage
-      icon={code === 'outside_park' ? 'map-outline' : 'document-outline'}
-      tone="error"
-      title={t(`errors.${code}.title`, values)}
-      text={text}
-    />
+    <>
+      {fileName !== null && (
+        <ListCard>
+          <ListRow leading={<IconTile icon="document-outline" />} title={fileName} />
+        </ListCard>
+      )}
+      <StateMessage
+        icon={code === 'outside_park' ? 'map-outline' : 'alert-circle-outline'}
+        tone="error"
+        title={t(`errors.${code}.title`, values)}
+        text={t(`errors.${code}.text`, values)}
+      />
+    </>
   );
 }

@@ -89,7 +89,7 @@ export function createHypotheses(
   const getJoinCost = (position: RoutePosition): number =>
     (position.isReversed === prefersReversed ? 0 : UNCHOSEN_DIRECTION_COST) +
     (isInEndZone(route, position) ? REVERSAL_COST : 0) +
-    (FULL_PROGRESS_COST * getProgressM(route, position)) / route.lengthM;
+    (FULL_PROGRESS_COST * getProgressM(route, position)) / Math.max(route.lengthM, 1);
   return selectBest(createCandidates(passes, timestampMs, getJoinCost));
 }
 

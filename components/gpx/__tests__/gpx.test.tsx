@@ -10,8 +10,6 @@ import { findTrail } from '@/lib/park/findTrail';
 import { loadParkData } from '@/lib/park/loadParkData';
 import { importedTrackStore } from '@/lib/stores/importedTrackStore';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 const trail = findTrail(loadParkData(), 'haukankierros')!;

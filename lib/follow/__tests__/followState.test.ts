@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createLocalPath,
@@ -26,6 +26,7 @@ import {
 } from '../followState';
 import { getRoutePosition } from '../getRoutePosition';
 import { getProgressM } from '../hypotheses';
+import { progressSchema } from '../types';
 import type { FollowFix } from '../updateProgress';
 
 const park = loadParkData();
@@ -315,4 +316,15 @@ test('inaccurate fixes raise no alert', () => {
     [0, 400],
   ]).map((fix, index) => ({ ...fix, accuracyM: index === 0 ? 5 : 200 }));
   expect(replayFixes(LINE, fixes).events).toEqual([]);
+});
+
+test('a route of no length has a progress that can be stored', () => {
+  const { state } = replayFixes(
+    [LINE[0], LINE[0]],
+    walkOffsets([
+      [0, 0],
+      [0, 20],
+    ]),
+  );
+  expect(progressSchema.parse(state.progress).hypotheses).not.toEqual([]);
 });

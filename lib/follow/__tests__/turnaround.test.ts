@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createLocalPath, offsetPosition, simulateWalk } from '@/dev/testing/simulateWalk';
 import { runInSlices } from '@/lib/async/runInSlices';
