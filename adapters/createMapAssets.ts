@@ -43,8 +43,7 @@ export function createMapAssets(): MapAssets {
       ]);
       return {
         layerUris,
-        // `Directory.uri` ends with a slash.
-        glyphUrlTemplate: `${glyphDirectory.uri}{fontstack}/{range}.pbf`,
+        glyphUrlTemplate: `${glyphDirectory.uri.replace(/\/$/, '')}/{fontstack}/{range}.pbf`,
         hillshade: HILLSHADE_MODULE,
         icons: ICON_MODULES,
       };

@@ -15,6 +15,7 @@ export const LAYER_MODULES: Record<LayerFileName, number> = {
   paths: require('../assets/park/map/paths.geojson'),
   'trail-lanes': require('../assets/park/map/trail-lanes.geojson'),
   'trail-lines': require('../assets/park/map/trail-lines.geojson'),
+  'trail-labels': require('../assets/park/map/trail-labels.geojson'),
   labels: require('../assets/park/map/labels.geojson'),
 };
 

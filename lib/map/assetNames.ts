@@ -13,6 +13,7 @@ export const LAYER_FILE_NAMES = [
   'paths',
   'trail-lanes',
   'trail-lines',
+  'trail-labels',
   'labels',
 ] as const;
 export type LayerFileName = (typeof LAYER_FILE_NAMES)[number];

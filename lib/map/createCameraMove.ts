@@ -15,6 +15,8 @@ export interface MapLayout {
 const DEFAULT_DURATION_MS = 600;
 /** Room for a pin or a place's disc at the edge of framed bounds. */
 const FRAME_MARGIN = 32;
+/** Framed bounds stay above the scale bar and the credit, which are this much higher than the margin. */
+const ORNAMENT_HEIGHT = 24;
 /** A short route is framed with its surroundings. */
 const MAX_FRAMING_ZOOM = 16;
 /** Where the bars leave less, the framed area extends under the top bar. */
@@ -46,7 +48,8 @@ export function createCameraMove(
   layout: MapLayout,
   isMotionReduced: boolean,
 ): CameraMove {
-  const padding = getPadding(layout);
+  const ornamentHeight = target.type === 'bounds' ? ORNAMENT_HEIGHT : 0;
+  const padding = getPadding({ ...layout, sheetHeight: layout.sheetHeight + ornamentHeight });
   const { center, zoom, bearingDeg, pitchDeg } =
     target.type === 'bounds' ? frameBounds(target.bounds, layout.size, padding) : target;
   const { durationMs = DEFAULT_DURATION_MS, easing = 'ease' } =

@@ -118,6 +118,9 @@ export const SATELLITE_PALETTE: MapPalette = {
   waterLabel: '#CDE8FA',
   boundary: '#BFE3A8',
   path: '#FFF4DD',
+  trailCasing: '#FFFFFF',
+  trailLightening: 0,
+  route: '#D9622B',
   label: '#FFFFFF',
   mutedLabel: '#EDEFEA',
 };

@@ -14,8 +14,8 @@ const MAX_ELEVATION_M = 150;
 const TOLERANCE_M = 2.4;
 /** A shorter line is noise around a single cell. */
 const MIN_VERTEX_COUNT = 10;
-/** Contours end where the fade has all but hidden them, and before they follow the grid's edge. */
-const MIN_INSET_M = 300;
+/** Contours end well into the fade, and before they follow the grid's edge. */
+const MIN_INSET_M = 550;
 
 /** Splits `ring` into its runs inside the map. */
 function clipRing(ring: Position[]): Position[][] {

@@ -10,10 +10,10 @@ import { isOnMap, mergeLines, mergePolygons, simplifyLine, simplifyPolygon } fro
 
 type AreaTags = Sources['areas']['features'][number]['properties'];
 
-/** Below the precision of the five decimals that are stored. */
-const FINE_TOLERANCE_M = 1;
+/** About the precision of the five decimals that are stored. */
+const FINE_TOLERANCE_M = 1.2;
 /** Land cover has soft edges on the ground too. */
-const COARSE_TOLERANCE_M = 3;
+const COARSE_TOLERANCE_M = 4;
 
 export const ROAD_CLASS_BY_HIGHWAY: Partial<Record<string, RoadClass>> = {
   service: 'service',

@@ -20,7 +20,7 @@ import {
 } from './buildGroundLayers';
 import { buildHillshade } from './buildHillshade';
 import { buildLabels } from './buildLabels';
-import { buildPaths, buildTrailLanes, buildTrailLines } from './buildTrailLayers';
+import { buildPaths, buildTrailLabels, buildTrailLanes, buildTrailLines } from './buildTrailLayers';
 import { buildFadeBands } from './fadeShape';
 import { writeThumbnailTiles } from './thumbnails/writeThumbnailTiles';
 
@@ -54,6 +54,7 @@ export async function buildMapAssets({
     paths: buildPaths(sources, park),
     'trail-lanes': buildTrailLanes(park),
     'trail-lines': buildTrailLines(park),
+    'trail-labels': buildTrailLabels(park),
     labels: buildLabels(sources),
   };
   for (const name of LAYER_FILE_NAMES) {

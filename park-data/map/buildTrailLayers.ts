@@ -1,4 +1,4 @@
-import { lineString } from '@turf/turf';
+import { lineString, round } from '@turf/turf';
 import type { Feature, Position } from 'geojson';
 
 import { fromLonLat, toLonLat } from '@/lib/map/geoJson';
@@ -15,6 +15,10 @@ import { isOnMap, mergeLines, simplifyLine } from './layerGeometry';
 
 /** Removes the vertices that the graph adds for elevation samples, and no bend. */
 const TOLERANCE_M = 0.8;
+/** A name follows the trail's course, not its every bend. */
+const LABEL_TOLERANCE_M = 4;
+/** The exponent by which lanes narrow as their number grows: six are as wide as three lone trails. */
+const LANE_NARROWING = 0.38;
 /** A source vertex this near a graph vertex is the same vertex, rounded. */
 const MATCH_DISTANCE_M = 2;
 
@@ -34,28 +38,39 @@ function findTrailStretches(trails: readonly Trail[]): TrailStretch[] {
   );
 }
 
-/** One line for each marked trail on each stretch. `lane` is its offset in line widths. */
+/**
+ * One line for each marked trail on each stretch. Its `width` and its sideways `offset` are
+ * multiples of the width of a trail that runs alone.
+ */
 export function buildTrailLanes({ trails }: Pick<ParkData, 'trails'>): Feature[] {
-  return findTrailStretches(trails).flatMap(({ trailIds, markedTrailIds, line }) =>
-    markedTrailIds.map((trailId, index) =>
+  return findTrailStretches(trails).flatMap(({ trailIds, markedTrailIds, line }) => {
+    const laneCount = markedTrailIds.length;
+    const width = round(laneCount ** -LANE_NARROWING, 2);
+    return markedTrailIds.map((trailId, index) => {
+      const offset = round((index - (laneCount - 1) / 2) * width, 3);
       // A string, because MapLibre returns array properties differently on each platform.
-      lineString(line, {
-        trailId,
-        trailIds: trailIds.join(','),
-        lane: index - (markedTrailIds.length - 1) / 2,
-      }),
-    ),
+      return lineString(line, { trailId, trailIds: trailIds.join(','), width, offset });
+    });
+  });
+}
+
+/** Each trail whole, for the selection. */
+export function buildTrailLines({ trails }: ParkData): Feature[] {
+  return trails.map(({ id, geometry }) =>
+    lineString(simplifyLine(geometry.map(toLonLat), TOLERANCE_M), { trailId: id }),
   );
 }
 
-/** Each trail whole, for the selection and the names. */
-export function buildTrailLines({ trails }: ParkData): Feature[] {
-  return trails.map((trail) =>
-    lineString(simplifyLine(trail.geometry.map(toLonLat), TOLERANCE_M), {
-      trailId: trail.id,
-      isMarked: isMarkedTrail(trail),
-    }),
-  );
+/** The lines that carry the trails' names. Beside several lanes a name would be ambiguous. */
+export function buildTrailLabels({ trails }: ParkData): Feature[] {
+  return findTrailStretches(trails)
+    .filter(({ markedTrailIds }) => markedTrailIds.length <= 1)
+    .map(({ trailIds: [trailId], markedTrailIds, line }) =>
+      lineString(simplifyLine(line, LABEL_TOLERANCE_M), {
+        trailId,
+        isMarked: markedTrailIds.length > 0,
+      }),
+    );
 }
 
 /** The paths and forest roads of the surroundings, which the routing graph leaves out. */

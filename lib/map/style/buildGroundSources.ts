@@ -66,7 +66,7 @@ function buildBoundaryLayers(palette: MapPalette): MapLayer[] {
       paint: {
         'line-color': palette.boundary,
         'line-width': interpolateZoom([10, 0.8], [13, 1.4], [17, 5]),
-        'line-opacity': interpolateZoom([10, 0.65], [13, 0.4], [17, 0.3]),
+        'line-opacity': interpolateZoom([10, 0.65], [13, 0.32], [17, 0.25]),
       },
     },
   ];

@@ -69,6 +69,8 @@ export function buildLabelSource({ layerUris }: MapFiles, palette: MapPalette): 
           'text-size': interpolateZoom([10, 10], [13, 11.5], [17, 15]),
           'text-letter-spacing': 0.02,
           'text-max-width': 7,
+          'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+          'text-radial-offset': 0.9,
         },
         paint: createTextPaint(palette.waterLabel, palette.halo),
       },

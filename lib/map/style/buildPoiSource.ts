@@ -21,6 +21,8 @@ export function buildPoiSource(
     createPointFeature(poi, {
       poiId: poi.id,
       name: poi.name,
+      // A lake's name is already on its water.
+      label: poi.category === 'lake' ? '' : poi.name,
       category: poi.category,
       rank: poi.rank,
     }),
@@ -52,7 +54,7 @@ export function buildPoiSource(
           'icon-allow-overlap': true,
           'text-field': ['get', 'name'],
           'text-size': 13,
-          'text-offset': [0, 1.55],
+          'text-radial-offset': 1.6,
         },
       },
     ],

@@ -22,8 +22,8 @@ export function buildReliefSources(
           slot: 'hillshade',
           type: 'raster',
           paint: {
-            // Its 15 m cells turn into blotches at close zoom.
-            'raster-opacity': interpolateZoom([13.5, 1], [17, 0.45]),
+            // The relief is noise from afar, and its 15 m cells turn into blotches at close zoom.
+            'raster-opacity': interpolateZoom([9.5, 0.5], [12.5, 0.85], [14, 0.8], [17, 0.45]),
             'raster-brightness-max': palette.highlightBrightness,
             'raster-fade-duration': 0,
           },

@@ -10,11 +10,15 @@ import { createTextPaint } from './expressions';
 export const SAVED_PLACE_LAYER_ID = 'saved-places';
 
 export function buildSavedPlaceSource(
-  savedPlaces: readonly (LatLon & { id: string; name: string })[],
+  savedPlaces: readonly (LatLon & { id: string; name: string; poiId?: string })[],
   palette: MapPalette,
 ): MapSource {
   const features = savedPlaces.map((place) =>
-    createPointFeature(place, { savedPlaceId: place.id, name: toDrawableText(place.name) }),
+    createPointFeature(place, {
+      // A bookmarked POI covers its own disc, and still opens as the POI.
+      ...(place.poiId ? { poiId: place.poiId } : { savedPlaceId: place.id }),
+      label: toDrawableText(place.name),
+    }),
   );
   return {
     id: 'saved-places',

@@ -14,6 +14,7 @@ import {
   lookUpProperty,
   matchProperty,
   ROUND_LINE,
+  type ZoomStop,
 } from './expressions';
 
 export interface TrailStyleOptions {
@@ -27,25 +28,24 @@ export interface TrailStyleOptions {
 
 export const PRESSABLE_TRAIL_LAYER_IDS = ['unmarked-trails', 'marked-trails'];
 
-/** The width of a marked trail by zoom, which is also the distance between side-by-side lanes. */
-const LANE_WIDTHS = [
-  [10, 1.5],
-  [12.5, 2.8],
-  [17, 5],
+/** The width of a lone marked trail, by zoom. */
+const TRAIL_WIDTHS = [
+  [10, 1.8],
+  [12.5, 3],
+  [17, 5.5],
 ];
 export const SELECTED_WIDTH = interpolateZoom([10, 3.5], [13, 5], [17, 7]);
 export const SELECTED_CASING_WIDTH = interpolateZoom([10, 6], [13, 8.5], [17, 11]);
 const FADED_OPACITY = 0.38;
 /** In pixels. Text follows a line this much simpler than the trail, or no label would fit a bend. */
-const LABEL_LINE_TOLERANCE = 7;
+const LABEL_LINE_TOLERANCE = 9;
 
-function scaleLaneWidth(
-  getValue: (width: number) => number | ExpressionSpecification,
-): ExpressionSpecification {
+/** Multiplies the feature's property `name` by the zoom's trail width, and adds `extraWidth`. */
+function scaleByTrailWidth(name: 'width' | 'offset', extraWidth = 0): ExpressionSpecification {
   return interpolateZoom(
-    ...LANE_WIDTHS.map(([zoom, width]): [number, ReturnType<typeof getValue>] => [
+    ...TRAIL_WIDTHS.map(([zoom, width]): ZoomStop => [
       zoom,
-      getValue(width),
+      ['+', ['*', ['get', name], width], extraWidth],
     ]),
   );
 }
@@ -87,7 +87,7 @@ function buildLaneLayers(
 ): MapLayer[] {
   const layer = { slot: 'trails', type: 'line', layout: ROUND_LINE } as const;
   const paint = {
-    'line-offset': scaleLaneWidth((width) => ['*', ['get', 'lane'], width]),
+    'line-offset': scaleByTrailWidth('offset'),
     'line-opacity': isFaded ? FADED_OPACITY : 1,
   };
   return [
@@ -97,13 +97,13 @@ function buildLaneLayers(
       paint: {
         ...paint,
         'line-color': palette.trailCasing,
-        'line-width': scaleLaneWidth((width) => width * 1.3 + 1.2),
+        'line-width': scaleByTrailWidth('width', 2.2),
       },
     },
     {
       ...layer,
       id: 'marked-trails',
-      paint: { ...paint, 'line-color': color, 'line-width': scaleLaneWidth((width) => width) },
+      paint: { ...paint, 'line-color': color, 'line-width': scaleByTrailWidth('width') },
     },
   ];
 }
@@ -142,14 +142,15 @@ function buildNameLayers({
   const layer = { slot: 'trail-labels', type: 'symbol' } as const;
   const layout = {
     'symbol-placement': 'line' as const,
-    'symbol-spacing': 280,
+    // Most candidate positions fail on a bend, so they are close together.
+    'symbol-spacing': interpolateZoom([12, 110], [15, 260]),
     'text-field': lookUpProperty(
       'trailId',
       trails.map(({ id, name }) => [id, name]),
       '',
     ),
-    'text-max-angle': 32,
-    'text-offset': [0, -1.15] as [number, number],
+    'text-max-angle': 38,
+    'text-offset': [0, -1.05] as [number, number],
   };
   const createFilter = (isMarked: boolean): ExpressionSpecification => [
     'all',
@@ -195,7 +196,12 @@ export function buildTrailSources(options: TrailStyleOptions): MapSource[] {
     trails.filter(isMarkedTrail).map(({ id, colour }) => [id, getTrailColor(colour, palette)]),
     palette.path,
   );
-  const { paths, 'trail-lanes': lanes, 'trail-lines': lines } = files.layerUris;
+  const {
+    paths,
+    'trail-lanes': lanes,
+    'trail-lines': lines,
+    'trail-labels': labels,
+  } = files.layerUris;
   return [
     { id: 'paths', type: 'geojson', data: paths, layers: buildPathLayers(palette, isFaded) },
     {
@@ -213,7 +219,7 @@ export function buildTrailSources(options: TrailStyleOptions): MapSource[] {
     {
       id: 'trail-labels',
       type: 'geojson',
-      data: lines,
+      data: labels,
       tolerance: LABEL_LINE_TOLERANCE,
       layers: buildNameLayers(options),
     },

@@ -7,9 +7,9 @@ import { MAP_ICON_SCALE } from '../assetNames';
 import { createFontStack, interpolateZoom } from './expressions';
 
 /** Below this zoom a disc has no name beside it. */
-const NAME_MIN_ZOOM = 14;
+const NAME_MIN_ZOOM = 13;
 
-/** The layout of a disc with the feature's `name` under it. The name gives way before the disc. */
+/** The layout of a disc with the feature's `label` beside it. The name gives way before the disc. */
 export function createDiscLayout(
   icon: ExpressionSpecification | string,
 ): SymbolLayerSpecification['layout'] {
@@ -20,12 +20,13 @@ export function createDiscLayout(
       [12.4, 0.82 / MAP_ICON_SCALE],
       [15, 1 / MAP_ICON_SCALE],
     ),
-    'icon-padding': 0,
-    'text-field': ['step', ['zoom'], '', NAME_MIN_ZOOM, ['get', 'name']],
+    'icon-padding': 1,
+    'text-field': ['step', ['zoom'], '', NAME_MIN_ZOOM, ['get', 'label']],
     'text-font': createFontStack('semibold'),
-    'text-size': 11.5,
-    'text-anchor': 'top',
-    'text-offset': [0, 1.35],
+    'text-size': interpolateZoom([13, 10.5], [16, 12]),
+    'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+    'text-radial-offset': 1.45,
+    'text-justify': 'auto',
     'text-max-width': 8,
     'text-optional': true,
   };

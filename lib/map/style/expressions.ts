@@ -2,7 +2,7 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { MapFont } from '../assetNames';
 
-type ZoomStop = [zoom: number, value: number | ExpressionSpecification];
+export type ZoomStop = [zoom: number, value: number | ExpressionSpecification];
 
 /** Interpolates linearly between `stops`, which are in ascending zoom order. */
 export function interpolateZoom(...stops: ZoomStop[]): ExpressionSpecification {

@@ -9,7 +9,7 @@ import type { ThemeMode } from '@/lib/theme/colors';
 
 import { drawThumbnailMap, type MapLayers } from './drawThumbnailMap';
 
-const WEBP_QUALITY = 62;
+const WEBP_QUALITY = 52;
 
 /** Writes the tiles of one picture, row by row, and returns their file names. */
 async function writeTiles(
