@@ -6,6 +6,7 @@ import { PoiIcon } from '@/components/trails/PoiIcon';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Icon } from '@/components/ui/Icon';
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
+import { SAVED_PLACE_STYLE } from '@/lib/map/mapPalettes';
 import { getEntryPaths } from '@/lib/saved/getEntryPaths';
 import type { SavedEntry } from '@/lib/saved/savedEntries';
 import { RADIUS } from '@/lib/theme/layout';
@@ -39,7 +40,11 @@ function PlaceMap({ entry }: { entry: SavedEntry & { kind: 'place' } }): ReactEl
         {poi ? (
           <PoiIcon category={poi.category} size={MARKER_SIZE} />
         ) : (
-          <Icon name="bookmark" size={14} color={colors.textOnAccent} />
+          <Icon
+            name={`material:${SAVED_PLACE_STYLE.glyph}`}
+            size={16}
+            color={colors.textOnAccent}
+          />
         )}
       </View>
     </>
@@ -70,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.textOnAccent,
-    backgroundColor: colors.accentFill,
+    backgroundColor: SAVED_PLACE_STYLE.color,
     alignItems: 'center',
     justifyContent: 'center',
   },

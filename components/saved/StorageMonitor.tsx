@@ -35,9 +35,6 @@ export function StorageMonitor(): null {
           : undefined,
     }),
   );
-  const showReadFailure = useEffectEvent(() =>
-    showToast({ message: t('storage.launchReadFailed'), durationMs: TOAST_DURATION_MS }),
-  );
 
   useEffect(() => {
     if (!lastWriteFailure) return;
@@ -45,9 +42,15 @@ export function StorageMonitor(): null {
     return () => dismissToast(toastId);
   }, [lastWriteFailure, dismissToast]);
 
+  // Depends on `t`, because a read at launch fails before the language has been applied.
   useEffect(() => {
-    if (hasFailedRead) showReadFailure();
-  }, [hasFailedRead]);
+    if (!hasFailedRead) return;
+    const toastId = showToast({
+      message: t('storage.launchReadFailed'),
+      durationMs: TOAST_DURATION_MS,
+    });
+    return () => dismissToast(toastId);
+  }, [hasFailedRead, showToast, dismissToast, t]);
 
   useEffect(() => {
     void retryFailedWrites();

@@ -25,6 +25,10 @@ export function AboutSection(): ReactElement {
 
   return (
     <Section title={t('about.title')}>
+      {/* Above the row, because the space under it may be off screen. */}
+      {mailResult !== null && mailResult !== 'opened' && (
+        <Note tone="error" icon="mail-outline" text={t(`feedback.${mailResult}`)} />
+      )}
       <ListCard>
         <ListRow
           title={t('feedback.title')}
@@ -38,9 +42,6 @@ export function AboutSection(): ReactElement {
           onPress={() => router.navigate('/settings/credits')}
         />
       </ListCard>
-      {mailResult !== null && mailResult !== 'opened' && (
-        <Note tone="error" icon="mail-outline" text={t(`feedback.${mailResult}`)} />
-      )}
       <AppText variant="caption" color="textMuted">
         {t('independence')}
       </AppText>
