@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,11 +25,14 @@ export function PassScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entitlement = useAppStore(entitlementStore, (state) => state.entitlement);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={styles.screen}>
       <ScrollView
         bounces={false}
+        scrollEventThrottle={16}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > MIN_HERO_HEIGHT / 2)}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
@@ -58,6 +61,7 @@ export function PassScreen(): ReactElement {
           </View>
         </View>
       </ScrollView>
+      {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
       <View style={[styles.close, { top: insets.top + SPACING.sm }]}>
         <IconButton
           variant="floating"
@@ -77,5 +81,12 @@ const useStyles = createThemedStyles((colors) => ({
   body: { paddingHorizontal: SHEET_GUTTER, gap: SPACING.md },
   headline: { lineHeight: 41 },
   actions: { marginTop: SPACING.md, gap: SPACING.md },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.surface,
+  },
   close: { position: 'absolute', right: SPACING.md },
 }));

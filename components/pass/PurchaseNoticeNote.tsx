@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { Note } from '@/components/ui/Note';
@@ -16,11 +17,9 @@ const APPEARANCES: Record<PurchaseNotice, { icon: IconName; tone: Tone }> = {
 
 export function PurchaseNoticeNote({ notice }: { notice: PurchaseNotice }): ReactElement {
   const { t } = useTranslation('pass');
-  return (
-    <Note
-      {...APPEARANCES[notice]}
-      title={t(`notices.${notice}.title`)}
-      text={t(`notices.${notice}.text`)}
-    />
-  );
+  const title = t(`notices.${notice}.title`);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return <Note {...APPEARANCES[notice]} title={title} text={t(`notices.${notice}.text`)} />;
 }

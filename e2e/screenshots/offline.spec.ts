@@ -42,6 +42,7 @@ test('offline: area states', async ({ app, page }) => {
   await app.capture('offline-area-delete');
 
   await page.getByRole('button', { name: app.translate('back'), exact: true }).click();
+  await app.waitForMap();
   await app.openSheet({ type: 'layers' });
   await app.capture('offline-layers-downloaded');
 });
