@@ -5,7 +5,6 @@ import { RemainingTimeNote } from '@/components/hike/RemainingTimeNote';
 import { useStartDestination } from '@/components/hike/useStartDestination';
 import { useOpenMeasure } from '@/components/measure/useOpenMeasure';
 import { useHasPass } from '@/components/pass/useHasPass';
-import { PoiRow } from '@/components/pois/PoiRow';
 import { TrailRow } from '@/components/trails/TrailRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,9 +16,7 @@ import { usePark } from '@/components/ui/usePark';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import type { CameraTarget } from '@/lib/map/types';
-import { findPoi } from '@/lib/park/findPoi';
 import { findTrail } from '@/lib/park/findTrail';
-import { getPoiWaypoint } from '@/lib/routing/getPoiWaypoint';
 import type { SavedPlace } from '@/lib/saved/savedRecords';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -39,14 +36,14 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
   const openMeasure = useOpenMeasure();
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
 
-  const { id, name, lat, lon, poiId = null } = place;
-  const poi = poiId ? findPoi(park, poiId) : undefined;
+  const { id, name, lat, lon, poiId } = place;
   const trail = place.trailId ? findTrail(park, place.trailId) : undefined;
-  const destination = useMemo(() => ({ name, lat, lon, poiId }), [name, lat, lon, poiId]);
+  const destination = useMemo(() => ({ name, lat, lon, poiId: null }), [name, lat, lon]);
   const cameraTarget = useMemo<CameraTarget>(
     () => ({ type: 'center', center: { lat, lon }, zoom: PLACE_ZOOM }),
     [lat, lon],
   );
+  // A saved POI opens here only if the park data has dropped it, and `ele` is not its own.
   const altitudeStats = poiId
     ? []
     : [{ label: t('place.altitude'), value: formatMetres(place.ele) }];
@@ -73,7 +70,7 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
             variant="secondary"
             icon="material:ruler"
             label={t('place.measure')}
-            onPress={() => openMeasure([poi ? getPoiWaypoint(poi) : { name, lat, lon }])}
+            onPress={() => openMeasure([{ name, lat, lon }])}
           />
         </ButtonRow>
       }
@@ -85,15 +82,9 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
         ]}
       />
       <RemainingTimeNote destination={destination} />
-      {(poi || trail) && (
+      {trail && (
         <ListCard>
-          {poi && <PoiRow poi={poi} onPress={() => pushSheet({ type: 'poi', poiId: poi.id })} />}
-          {trail && (
-            <TrailRow
-              trail={trail}
-              onPress={() => pushSheet({ type: 'trail', trailId: trail.id })}
-            />
-          )}
+          <TrailRow trail={trail} onPress={() => pushSheet({ type: 'trail', trailId: trail.id })} />
         </ListCard>
       )}
       <DeleteSavedButton kind="place" id={id} name={name} />
