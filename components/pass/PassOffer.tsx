@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,14 +16,10 @@ import { SPACING } from '@/lib/theme/layout';
 
 import { PurchaseNoticeNote } from './PurchaseNoticeNote';
 
-/** Below this height the offer scrolls, so its terms go above the trial button to be read first. */
-const MIN_TALL_SCREEN_HEIGHT = 780;
-
 /** Buy, the trial and Restore, with the outcome of the latest store request. */
 export function PassOffer({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const { t } = useTranslation('pass');
   const isOnline = useIsOnline();
-  const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
   const { product, operation, notice, loadProduct, buyPass, restorePass } = useAppStore(
     purchaseStore,
     (state) => state,
@@ -55,12 +50,6 @@ export function PassOffer({ entitlement }: { entitlement: Entitlement }): ReactE
     return t(operation === 'product' ? 'loadingPrice' : 'reloadPrice');
   }
 
-  const terms = (
-    <AppText variant="caption" color="textMuted" style={styles.terms}>
-      {hasTrialOffer ? `${t('trialTerms')} ${t('purchaseTerms')}` : t('purchaseTerms')}
-    </AppText>
-  );
-
   return (
     <>
       {notice && <PurchaseNoticeNote notice={notice} />}
@@ -70,7 +59,6 @@ export function PassOffer({ entitlement }: { entitlement: Entitlement }): ReactE
         isDisabled={operation === 'restore'}
         onPress={() => void (product ? buyPass() : loadProduct())}
       />
-      {isScreenShort && terms}
       {hasTrialOffer && (
         <Button
           variant="secondary"
@@ -79,7 +67,9 @@ export function PassOffer({ entitlement }: { entitlement: Entitlement }): ReactE
           onPress={handleStartTrial}
         />
       )}
-      {!isScreenShort && terms}
+      <AppText variant="caption" color="textMuted" style={styles.terms}>
+        {hasTrialOffer ? `${t('trialTerms')} ${t('purchaseTerms')}` : t('purchaseTerms')}
+      </AppText>
       <Button
         variant="text"
         label={t('restore')}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -20,10 +20,14 @@ import { PassOffer } from './PassOffer';
 /** The hero takes the height that the text leaves, but always clears the close button. */
 const MIN_HERO_HEIGHT = 72;
 
+/** On a shorter screen the offer precedes the benefits, so that the trial and its terms show. */
+const MIN_TALL_SCREEN_HEIGHT = 740;
+
 export function PassScreen(): ReactElement {
   const { t } = useTranslation('pass');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
   const entitlement = useAppStore(entitlementStore, (state) => state.entitlement);
   const [isScrolled, setIsScrolled] = useState(false);
 
@@ -50,7 +54,11 @@ export function PassScreen(): ReactElement {
               {t('headline')}
             </AppText>
           </View>
-          <PassBenefits />
+          {!isScreenShort && (
+            <View style={styles.benefits}>
+              <PassBenefits />
+            </View>
+          )}
           <View style={styles.actions}>
             <EntitlementNote entitlement={entitlement} />
             {entitlement.state === 'active' ? (
@@ -59,6 +67,7 @@ export function PassScreen(): ReactElement {
               <PassOffer entitlement={entitlement} />
             )}
           </View>
+          {isScreenShort && <PassBenefits />}
         </View>
       </ScrollView>
       {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
@@ -80,7 +89,8 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { flexGrow: 1 },
   body: { paddingHorizontal: SHEET_GUTTER, gap: SPACING.md },
   headline: { lineHeight: 41 },
-  actions: { marginTop: SPACING.md, gap: SPACING.md },
+  benefits: { marginBottom: SPACING.md },
+  actions: { gap: SPACING.md },
   statusBarBackdrop: {
     position: 'absolute',
     top: 0,

@@ -27,6 +27,11 @@ interface PurchaseState {
 export const purchaseStore = defineStore<PurchaseState>((set, get, services) => {
   const { billing } = services;
 
+  // A pass that arrives by any route, such as an approved payment, makes the notice obsolete.
+  entitlementStore.getStore(services).subscribe(({ entitlement }) => {
+    if (entitlement.state === 'active') set({ notice: null });
+  });
+
   async function runOperation(
     operation: NonNullable<PurchaseState['operation']>,
     timeoutMs: number,

@@ -150,6 +150,7 @@ describe('offline area', () => {
     app.services.tiles.controls.setState({ tileUrl: TILE_URL.replace('v1', 'v2') });
     const relaunched = await app.restart();
     act(() => app.services.network.controls.setState({ isOnline: false }));
+    await advanceTime();
     expect(getTileSources(relaunched)).toEqual([`vector ${TILE_URL}`]);
     expect(screen.queryByText(BANNER)).toBeNull();
   });
@@ -157,6 +158,7 @@ describe('offline area', () => {
   test("one provider's area does not cover the other's style", async () => {
     const app = await renderWithReadyArea();
     act(() => app.services.network.controls.setState({ isOnline: false }));
+    await advanceTime();
     const relaunched = await app.restart();
     await pressControl('Map layers');
     await pressControl('Satellite', 'radio');

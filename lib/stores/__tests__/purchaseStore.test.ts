@@ -67,6 +67,13 @@ test('the pending notice outlasts a reload of the price', async () => {
   expect(getPurchase().notice).toBe('pending');
 });
 
+test('an approved payment clears the pending notice', async () => {
+  const { services, getPurchase } = setUpStores({ purchaseOutcome: 'pending' });
+  await getPurchase().buyPass();
+  await entitlementStore.getStore(services).getState().grantPurchase(FAKE_RECEIPT);
+  expect(getPurchase().notice).toBeNull();
+});
+
 test('field case: "already owned" grants the pass through a new query', async () => {
   const { getPurchase, getBilling, getEntitlementState } = setUpStores({ ownership: 'owned' });
   await getPurchase().buyPass();
