@@ -6,7 +6,6 @@ import { ElevationProfile } from '@/components/trails/ElevationProfile';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -14,6 +13,7 @@ import { canReverse, type FollowState } from '@/lib/follow/followState';
 import { isClockwise } from '@/lib/follow/isClockwise';
 import { hasElevations } from '@/lib/gpx/trackGeometry';
 import { followStore } from '@/lib/stores/followStore';
+import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { NextPoiRow } from './NextPoiRow';
@@ -30,7 +30,7 @@ import { useWayToRouteText } from './useWayToRouteText';
 
 const PROFILE_HEIGHT = 96;
 
-/** Closing this sheet leaves the walk on the map, in `FollowBanner`. */
+/** Minimising this sheet leaves the walk on the map, in `FollowBanner`. */
 export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
   const { t } = useTranslation('follow');
   const { session, route, progress } = state;
@@ -41,6 +41,7 @@ export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
   const cameraTarget = useFollowCamera(state, guidance);
   const wayToRouteText = useWayToRouteText(wayToRoute);
   const stopFollowing = useStopFollowing();
+  const closeSheet = useAppStore(sheetStore, (store) => store.closeSheet);
   const reverseDirection = useAppStore(followStore, (store) => store.reverseDirection);
   const setKeepsScreenOn = useAppStore(followStore, (store) => store.setKeepsScreenOn);
   const directedPath = useMemo(
@@ -63,16 +64,8 @@ export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
           {t('foregroundOnly')}
         </AppText>
       }
-      headerActions={
-        canReverse(state) && (
-          <IconButton
-            variant="muted"
-            icon="swap-vertical"
-            label={t('reverse')}
-            onPress={reverseDirection}
-          />
-        )
-      }
+      onClose={stopFollowing}
+      onMinimize={closeSheet}
       overlay={overlay}
       cameraTarget={cameraTarget}
       actions={
@@ -108,6 +101,14 @@ export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
         value={session.keepsScreenOn}
         onChange={setKeepsScreenOn}
       />
+      {canReverse(state) && (
+        <Button
+          variant="secondary"
+          icon="swap-vertical"
+          label={t('reverse')}
+          onPress={reverseDirection}
+        />
+      )}
     </Sheet>
   );
 }

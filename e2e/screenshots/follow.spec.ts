@@ -33,7 +33,7 @@ test('following a trail', async ({ app, page }) => {
   await moveHiker('11:40:00', geometry[0]);
   await moveHiker('12:15:00', geometry[140]);
   await app.capture('follow-03-on-route');
-  await pressButton('close');
+  await pressButton('minimizeSheet');
   await app.capture('follow-04-banner');
 
   for (const time of ['12:20:00', '12:20:20', '12:20:40'])
@@ -46,7 +46,7 @@ test('following a trail', async ({ app, page }) => {
   for (const time of ['12:40:00', '12:40:20']) await moveHiker(time, geometry[200]);
   await pressButton('expandSheet');
   await app.capture('follow-07-notifications-denied');
-  await pressButton('close');
+  await pressButton('minimizeSheet');
   await moveHiker('14:10:00', geometry[230]);
   await app.openSheet({ type: 'follow' });
   await app.capture('follow-08-turn-back');

@@ -191,7 +191,7 @@ describe('the turn-back reminder', () => {
 
   test('stays scheduled when the pass ends during the walk', async () => {
     const app = await startWalk();
-    await pressButton('Close');
+    await pressButton('Hide panel and continue');
     act(() =>
       entitlementStore.getStore(app.services).setState({ entitlement: INITIAL_ENTITLEMENT }),
     );
