@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,7 @@ const LENGTH_RANGE_IDS = ['short', 'medium', 'long'] as const;
 
 export function ExploreFilters({ filter, onChange }: ExploreFiltersProps): ReactElement {
   const { t } = useTranslation('explore');
-  const getCategoryProps = (category: ExploreFilter['category']) => ({
+  const getCategoryProps = (category: ExploreFilter['category']): ComponentProps<typeof Chip> => ({
     label: t(`category.${category}`),
     isSelected: filter.category === category,
     onPress: () => onChange({ ...filter, category }),
