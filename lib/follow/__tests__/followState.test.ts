@@ -1,36 +1,19 @@
 import * as fc from 'fast-check';
 
 import {
-  createLocalPath,
-  offsetPosition,
-  simulateWalk,
-  type WalkOptions,
-} from '@/dev/testing/simulateWalk';
+  getMaxErrorM,
+  getStateProgressM,
+  replayFixes,
+  walkOffsets,
+} from '@/dev/testing/replayFixes';
+import { createLocalPath, offsetPosition, simulateWalk } from '@/dev/testing/simulateWalk';
 import { estimateMovingMinutes } from '@/lib/estimates/estimateMovingMinutes';
 import { roundMinutes } from '@/lib/estimates/roundMinutes';
-import { getDistanceM } from '@/lib/geo/getDistanceM';
-import type { Coordinate } from '@/lib/geo/types';
-import { findPoi } from '@/lib/park/findPoi';
-import { findTrail } from '@/lib/park/findTrail';
-import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
-import { loadParkData } from '@/lib/park/loadParkData';
-import type { Poi } from '@/lib/park/types';
 
-import { detectFollowEvent, type FollowEvent } from '../detectFollowEvent';
-import {
-  applyFix,
-  canReverse,
-  createFollowState,
-  reverseDirection,
-  type FollowState,
-} from '../followState';
+import { canReverse, reverseDirection } from '../followState';
 import { getRoutePosition } from '../getRoutePosition';
-import { getProgressM } from '../hypotheses';
 import { progressSchema } from '../types';
-import type { FollowFix } from '../updateProgress';
 
-const park = loadParkData();
-const korpinkierros = findTrail(park, 'korpinkierros')!;
 const LINE = createLocalPath([
   [0, 0],
   [2000, 0],
@@ -42,41 +25,6 @@ const SQUARE = createLocalPath([
   [500, 0],
   [0, 0],
 ]);
-
-function getStateProgressM({ route, progress }: FollowState): number {
-  return getProgressM(route, getRoutePosition(route, progress));
-}
-
-/** Follows `path` through `fixes`. */
-function replayFixes(
-  path: readonly Coordinate[],
-  fixes: readonly FollowFix[],
-  pois: readonly Poi[] = [],
-) {
-  let state = createFollowState({ name: 'Walk', path }, 0);
-  const events: FollowEvent[] = [];
-  const states = fixes.map((fix) => {
-    const previous = state;
-    state = applyFix(state, fix, pois);
-    const event = detectFollowEvent(previous, state);
-    if (event) events.push(event);
-    return state;
-  });
-  return { state, events, progressesM: states.map(getStateProgressM) };
-}
-
-function walkOffsets(offsets: Parameters<typeof createLocalPath>[0], options?: WalkOptions) {
-  return simulateWalk(createLocalPath(offsets), options);
-}
-
-function getMaxErrorM(
-  progressesM: readonly number[],
-  fixes: readonly { trueDistanceM: number }[],
-): number {
-  return Math.max(
-    ...fixes.map(({ trueDistanceM }, index) => Math.abs(progressesM[index] - trueDistanceM)),
-  );
-}
 
 describe('field cases', () => {
   test("a first fix nearer a loop's last vertex leaves the whole loop", () => {
@@ -178,56 +126,6 @@ describe('field cases', () => {
   });
 });
 
-describe.each(
-  park.trails.filter((trail) => trail.isLoop && isMarkedTrail(trail)).map(({ id }) => id),
-)('noisy walks around %s', (id) => {
-  const { geometry } = findTrail(park, id)!;
-
-  test.each([
-    ['forwards', geometry, 10],
-    ['backwards', [...geometry].reverse(), 10],
-    ['on low battery', geometry, 30],
-  ])(
-    '%s: progress stays with the hiker, who arrives without a false alert',
-    (_, walkedPath, intervalS) => {
-      for (const seed of [1, 2, 3]) {
-        const fixes = simulateWalk(walkedPath, { seed, intervalS, noiseM: 12 });
-        const { events, progressesM } = replayFixes(geometry, fixes, park.pois);
-        expect(events).toEqual(['arrival']);
-        // Near the start, the direction is still open.
-        const startIndex = fixes.findIndex(({ trueDistanceM }) => trueDistanceM > 250);
-        expect(getMaxErrorM(progressesM.slice(startIndex), fixes.slice(startIndex))).toBeLessThan(
-          150,
-        );
-      }
-    },
-  );
-});
-
-describe('with the app in the background', () => {
-  const fixes = simulateWalk(korpinkierros.geometry, { noiseM: 5 });
-
-  test("the first fix back on Korpinkierros's stem matches the return pass", () => {
-    const lastFix = fixes[fixes.length - 30];
-    const { state } = replayFixes(korpinkierros.geometry, [...fixes.slice(0, 50), lastFix]);
-    expect(Math.abs(getStateProgressM(state) - lastFix.trueDistanceM)).toBeLessThan(30);
-  });
-
-  test('a long break on the stem stays on the outbound pass', () => {
-    const afterBreak = { ...fixes[30], timestampMs: 2 * 3_600_000 };
-    const { state } = replayFixes(korpinkierros.geometry, [...fixes.slice(0, 31), afterBreak]);
-    expect(getStateProgressM(state)).toBeLessThan(500);
-  });
-
-  test('a long wait at the start is not an arrival', () => {
-    const { state } = replayFixes(korpinkierros.geometry, [
-      fixes[0],
-      { ...fixes[0], timestampMs: 2 * 3_600_000 },
-    ]);
-    expect(state.progress.status).toBe('on_route');
-  });
-});
-
 describe('direction', () => {
   test('joining a route at its far end follows it backwards', () => {
     const { state } = replayFixes(
@@ -281,21 +179,6 @@ describe('direction', () => {
       ),
     ).toBe(false);
   });
-});
-
-test('Korpinkierros joined at Siikaniemi is a whole loop that ends there', () => {
-  const { accessPoint } = findPoi(park, 'siikaniemi-parking')!;
-  const [nearest] = [...korpinkierros.geometry].sort(
-    (a, b) => getDistanceM(a, accessPoint) - getDistanceM(b, accessPoint),
-  );
-  const { state } = replayFixes(
-    korpinkierros.geometry,
-    [{ ...nearest, accuracyM: 5, timestampMs: 0 }],
-    park.pois,
-  );
-  expect(getStateProgressM(state)).toBeCloseTo(0);
-  expect(state.route.lengthM).toBeCloseTo(korpinkierros.lengthM, 0);
-  expect(getDistanceM(state.route.path[0], nearest)).toBeLessThan(1);
 });
 
 test('walking to the route raises no alert', () => {
