@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import {
   useImperativeHandle,
   useMemo,
@@ -11,7 +12,7 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraTarget, MapOverlay } from '@/lib/map/types';
@@ -59,6 +60,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const closeSheet = useAppStore(sheetStore, (state) => state.closeSheet);
   const [stopIndex, setStopIndex] = useState(HALF_INDEX);
+  const [isHidden, setIsHidden] = useState(false);
+  const isFocused = useIsFocused();
   const [collapseCount, setCollapseCount] = useState(0);
   const [screenHeight, handleScreenLayout] = useLayoutHeight();
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
@@ -92,46 +95,54 @@ export function Sheet({
     },
   }));
 
+  function handleContainerLayout(event: LayoutChangeEvent): void {
+    // In a container without height all stops coincide, and the library loses the current one.
+    setIsHidden(event.nativeEvent.layout.height === 0);
+    handleScreenLayout(event);
+  }
+
   const isFull = stopIndex === FULL_INDEX;
   return (
-    <View onLayout={handleScreenLayout} style={styles.container}>
-      <BottomSheet
-        index={stopIndex}
-        snapPoints={stops}
-        // The sheet mounts unmeasured and flat; its first real stops then raise it.
-        animateOnMount={false}
-        enableDynamicSizing={false}
-        enableOverDrag={false}
-        // Horizontal drags belong to the elevation profile.
-        activeOffsetY={[-8, 8]}
-        failOffsetX={[-12, 12]}
-        // An accessible container would hide its children from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={SheetBackground}
-        handleComponent={null}
-        backgroundStyle={styles.background}
-        onChange={(index) => setStopIndex(Math.max(index, PEEK_INDEX))}
-      >
-        <View onLayout={handleHeaderLayout}>
-          <Pressable
-            role="button"
-            aria-label={t(isFull ? 'shrinkSheet' : 'expandSheet')}
-            hitSlop={SPACING.md}
-            onPress={() => setStopIndex(isFull ? HALF_INDEX : stopIndex + 1)}
-            style={styles.handleArea}
-          >
-            <View style={styles.handle} />
-          </Pressable>
-          <SheetHeader {...headerProps} onClose={onClose ?? closeSheet} />
-        </View>
-        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: dockHeight }}>
-          <View onLayout={handleContentLayout} style={styles.content}>
-            {children}
+    <View onLayout={handleContainerLayout} style={styles.container}>
+      {!isHidden && (
+        <BottomSheet
+          index={stopIndex}
+          snapPoints={stops}
+          // The sheet mounts unmeasured and flat; its first real stops then raise it.
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          // Horizontal drags belong to the elevation profile.
+          activeOffsetY={[-8, 8]}
+          failOffsetX={[-12, 12]}
+          // An accessible container would hide its children from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={SheetBackground}
+          handleComponent={null}
+          backgroundStyle={styles.background}
+          onChange={(index) => isFocused && setStopIndex(Math.max(index, PEEK_INDEX))}
+        >
+          <View onLayout={handleHeaderLayout}>
+            <Pressable
+              role="button"
+              aria-label={t(isFull ? 'shrinkSheet' : 'expandSheet')}
+              hitSlop={SPACING.md}
+              onPress={() => setStopIndex(isFull ? HALF_INDEX : stopIndex + 1)}
+              style={styles.handleArea}
+            >
+              <View style={styles.handle} />
+            </Pressable>
+            <SheetHeader {...headerProps} onClose={onClose ?? closeSheet} />
           </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView contentContainerStyle={{ paddingBottom: dockHeight }}>
+            <View onLayout={handleContentLayout} style={styles.content}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      )}
       <Dock onLayout={handleDockLayout} style={[styles.dock, !actions && styles.emptyDock]}>
         {actions}
       </Dock>
