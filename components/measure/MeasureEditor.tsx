@@ -24,6 +24,7 @@ import { MeasureMessage } from './MeasureMessage';
 import { openWaypointPicker } from './openWaypointPicker';
 import { RouteDetails } from './RouteDetails';
 import { useMeasureMapPress } from './useMeasureMapPress';
+import { useReturnCount } from './useReturnCount';
 import { useWaypointNames } from './useWaypointNames';
 import { WaypointRow } from './WaypointRow';
 import { WaypointTimeline } from './WaypointTimeline';
@@ -35,6 +36,7 @@ export function MeasureEditor(): ReactElement {
   const { t } = useTranslation('measure');
   const { getRouteName } = useWaypointNames();
   const slots = useAppStore(measureStore, (state) => state.slots);
+  const returnCount = useReturnCount();
   const pressOutcome = useMeasureMapPress(slots);
   const { route, legsBySlot, failure } = useMemo(
     () => measureSlots(getRoutingEngine(), slots),
@@ -55,6 +57,8 @@ export function MeasureEditor(): ReactElement {
 
   return (
     <Sheet
+      // After a pick from a list, the sheet reopens at its half stop and frames the new route.
+      key={returnCount}
       title={t('title')}
       headerActions={<MeasureHeaderActions />}
       overlay={overlay}
