@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { findNearestAmenities } from '@/lib/hike/findNearestAmenities';
 import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
 import { usePark } from '@/components/ui/usePark';
+import type { CameraTarget } from '@/lib/map/types';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 
 import { NearestRow } from './NearestRow';
@@ -25,12 +26,17 @@ export function NearestSheet(): ReactElement {
     () => fix && findNearestAmenities(getRoutingEngine(), pois, fix),
     [fix, pois],
   );
+  // The sheet covers the middle of the map, so the camera moves to the first fix in the park.
+  const [cameraTarget, setCameraTarget] = useState<CameraTarget | null>(null);
+  if (cameraTarget === null && fix !== null && !isFarFromPark(fix)) {
+    setCameraTarget({ type: 'center', center: fix });
+  }
   if (!hasPass) return <PassLockedSheet title={t('nearest.title')} />;
 
   const isOffTrail = fix !== null && amenities === null && !isFarFromPark(fix);
 
   return (
-    <Sheet eyebrow={t('nearest.eyebrow')} title={t('nearest.title')}>
+    <Sheet eyebrow={t('nearest.eyebrow')} title={t('nearest.title')} cameraTarget={cameraTarget}>
       <LocationStateMessage />
       {isOffTrail && (
         <Note

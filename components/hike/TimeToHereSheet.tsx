@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { LocationStateMessage } from '@/components/location/LocationStateMessage';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
 import { getDestinationCameraTarget } from '@/lib/hike/getDestinationCameraTarget';
 import type { Destination } from '@/lib/hike/types';
 import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
@@ -17,8 +19,12 @@ import { RemainingDetails } from './RemainingDetails';
 import { useDestinationName } from './useDestinationName';
 import { useDestinationOverlay } from './useDestinationOverlay';
 import { useLiveDirections } from './useLiveDirections';
+import { useRemainingSummary } from './useRemainingSummary';
 
-/** Closing this sheet leaves the destination on the map, in `DestinationBanner`. */
+/** On a shorter screen, the top bar and the open sheet leave no room for the path. */
+const MIN_TALL_SCREEN_HEIGHT = 700;
+
+/** Minimising this sheet leaves the destination on the map, in `DestinationBanner`. */
 export function TimeToHereSheet({ destination }: { destination: Destination }): ReactElement {
   const { t } = useTranslation(['hike', 'sharing']);
   const name = useDestinationName(destination);
@@ -38,8 +44,14 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
 
   const remaining = directions && !isFarFromPark(directions.position) ? directions.remaining : null;
 
+  const hasArrived = remaining?.status === 'arrived';
+  const summary = useRemainingSummary(hasArrived ? null : remaining);
+  const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
+  const sheetRef = useRef<SheetHandle>(null);
+
   function handleDirectionsPress(): void {
     showDirections();
+    if (isScreenShort) sheetRef.current?.collapse();
     setFramedDirections(directions && { ...directions });
   }
 
@@ -50,11 +62,18 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
 
   return (
     <Sheet
+      // Arrival remounts the sheet, which raises it if it was collapsed.
+      key={String(hasArrived)}
+      ref={sheetRef}
       eyebrow={t('timeToHere')}
       title={name}
+      // The collapsed sheet shows only its header.
+      subtitle={isScreenShort && summary && <AppText variant="supportStrong">{summary}</AppText>}
       overlay={overlay}
       cameraTarget={cameraTarget}
-      onClose={remaining?.status === 'arrived' ? finishWalk : closeSheet}
+      closeLabel={t('end')}
+      onClose={finishWalk}
+      onMinimize={closeSheet}
       actions={
         <ButtonRow>
           <Button
@@ -63,7 +82,7 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
             label={t('sharing:share')}
             onPress={() => router.navigate('/share-position')}
           />
-          {remaining?.status === 'arrived' ? (
+          {hasArrived ? (
             <Button icon="checkmark" label={t('done')} onPress={finishWalk} />
           ) : (
             <Button

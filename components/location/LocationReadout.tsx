@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useHasPass } from '@/components/pass/useHasPass';
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +14,7 @@ import { useFormatter } from '@/lib/i18n/useFormatter';
 import { selectCanLocate, selectPreciseFix } from '@/lib/location/locationSelectors';
 import { locateStore } from '@/lib/stores/locateStore';
 import { locationStore } from '@/lib/stores/locationStore';
-import { selectTopSheet, sheetStore } from '@/lib/stores/sheetStore';
+import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -22,6 +23,8 @@ import { useLocationNotice } from './useLocationNotice';
 
 /** The readout covers the map, so its text scales less than body text. */
 const MAX_FONT_SCALE = 1.3;
+/** At the default text size, the full readout fits beside the battery chip from this width. */
+const MIN_FULL_SCREEN_WIDTH = 390;
 
 /** The hiker's coordinates and altitude on the map. It leads to Share position and Nearest. */
 export function LocationReadout(): ReactElement | null {
@@ -29,18 +32,15 @@ export function LocationReadout(): ReactElement | null {
   const { formatMetres } = useFormatter();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useSafeAreaFrame().width / PixelRatio.getFontScale() < MIN_FULL_SCREEN_WIDTH;
   const hasPass = useHasPass();
   const canLocate = useAppStore(locationStore, selectCanLocate);
   const fix = useAppStore(locationStore, selectPreciseFix);
-  const openSheet = useAppStore(sheetStore, (state) => state.openSheet);
+  const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
   const notice = useLocationNotice();
-  // The banner says the same, and "Time to here" needs the room and has its own share button.
+  // `LocationBanner` says the same while it is visible.
   const isNoticeVisible = useAppStore(locateStore, (state) => state.isNoticeVisible);
-  const isDestinationOpen = useAppStore(
-    sheetStore,
-    (state) => selectTopSheet(state)?.type === 'destination',
-  );
-  if (!hasPass || !canLocate || isNoticeVisible || isDestinationOpen) return null;
+  if (!hasPass || !canLocate || isNoticeVisible) return null;
 
   const coordinates = fix && formatCoordinates(fix);
   const measurements = [
@@ -58,11 +58,13 @@ export function LocationReadout(): ReactElement | null {
         onPress={() => router.navigate('/share-position')}
         style={styles.body}
       >
-        <Icon name="share-outline" size={19} color={colors.textPrimary} />
+        {!isCompact && <Icon name="share-outline" size={19} color={colors.textPrimary} />}
         <View style={styles.texts}>
           {coordinates ? (
             <AppText
               variant="captionStrong"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.digits}
             >
@@ -84,12 +86,20 @@ export function LocationReadout(): ReactElement | null {
       <View style={styles.divider} />
       <Touchable
         aria-label={t('hike:nearest.title')}
-        onPress={() => openSheet({ type: 'nearest' })}
+        onPress={() => pushSheet({ type: 'nearest' })}
         style={styles.nearest}
       >
-        <AppText variant="supportStrong" color="accentText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {t('hike:nearest.title')}
-        </AppText>
+        {isCompact ? (
+          <Icon name="material:map-marker-radius-outline" color={colors.accentText} />
+        ) : (
+          <AppText
+            variant="supportStrong"
+            color="accentText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {t('hike:nearest.title')}
+          </AppText>
+        )}
       </Touchable>
     </View>
   );
@@ -99,7 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    paddingRight: SPACING.xs,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
@@ -109,7 +118,8 @@ const useStyles = createThemedStyles((colors) => ({
   body: {
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,12 +9,15 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 
 const { destination, path } = getTestHike();
 export const START = path[0];
+/** The texts of "Time to here" depend on the daylight. */
+const MORNING = new Date('2027-05-15T09:41:00+03:00');
 
 /** Launches the app with the pass, the permission and the hiker at the start of `path`. */
 export function renderHike(
   location: Partial<FakeLocationControls> = {},
   options: { hasPass?: boolean; url?: string } = {},
 ): Promise<App> {
+  jest.useFakeTimers({ now: MORNING });
   const services = createFakeServices();
   services.location.controls.setState({ permission: 'precise', position: START, ...location });
   return renderApp({ services, hasPass: true, isOnline: false, ...options });

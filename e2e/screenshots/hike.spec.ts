@@ -40,7 +40,7 @@ test('time to here', async ({ app, page }) => {
   await pressButton(app, page, 'hike:directions');
   await app.capture('hike-04-off-trail');
   await app.setFake('location', HIKER);
-  await pressButton(app, page, 'close');
+  await pressButton(app, page, 'minimizeSheet');
   await app.capture('hike-05-banner');
   await pressButton(app, page, 'hike:nearest.title');
   await app.capture('hike-06-nearest');

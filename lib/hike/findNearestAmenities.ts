@@ -44,14 +44,12 @@ export function findNearestAmenities(
   if (search === null) return null;
   const publicPois = pois.filter((poi) => poi.reservation !== 'required');
   const findAmenity = (type: AmenityType, filter: (poi: Poi) => boolean): NearestAmenity[] =>
-    search
-      .findNearest(publicPois.filter(filter))
-      .map(({ target, route }) => ({
-        type,
-        poi: target,
-        route,
-        isHere: hasArrived(position, target),
-      }));
+    search.findNearest(publicPois.filter(filter)).map(({ target, route }) => ({
+      type,
+      poi: target,
+      route,
+      isHere: hasArrived(position, target),
+    }));
 
   const amenities = AMENITY_TYPES.flatMap((type) => findAmenity(type, AMENITY_FILTERS[type]));
   const nearestStop = amenities.find(({ type }) => type === 'transit_stop');

@@ -67,6 +67,14 @@ describe('time to here', () => {
     expect(screen.getByText(/^You arrive after sunset at 15:1[23]/)).toBeOnTheScreen();
   });
 
+  it('repeats the sunset warning in the banner', async () => {
+    const app = await renderHike();
+    jest.setSystemTime(new Date('2026-12-21T15:00+02:00'));
+    await openTimeToHere(app);
+    await pressButton('Hide panel and continue');
+    expect(screen.getByText(/arriving after sunset$/)).toBeOnTheScreen();
+  });
+
   it('keeps the destination over a restart', async () => {
     const app = await renderHike();
     await openTimeToHere(app);
@@ -80,7 +88,7 @@ describe('time to here', () => {
     const app = await renderHike();
     await openTimeToHere(app);
     await pressButton('Directions');
-    await pressButton('Close');
+    await pressButton('Hide panel and continue');
     expect(app.services.map.getFeatures('routes')).not.toEqual([]);
     await pressButton('End time to here');
     expect(app.services.map.getFeatures('routes')).toEqual([]);
@@ -144,5 +152,17 @@ describe('share position', () => {
     await renderHike({ permission: 'approximate' }, { url });
     expect(screen.getByText('Approximate location only')).toBeOnTheScreen();
     expect(screen.queryByText(/^N 60°/)).toBeNull();
+  });
+});
+
+describe('the latest start of a trail', () => {
+  it.each([
+    ['09:30', /^Start by 1\d:\d[05] today$/],
+    ['14:30', 'Too late to finish in daylight today'],
+  ])('on 21 December at %s reads %s', async (time, expectedText) => {
+    const app = await renderHike();
+    jest.setSystemTime(new Date(`2026-12-21T${time}+02:00`));
+    await app.openSheet({ type: 'trail', trailId: 'haukankierros' });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
