@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     right: '-15%',
     transform: [{ perspective: 900 }, { rotateX: '40deg' }],
   },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '40%' },
+  // Overlaps the bottom edge, which at a fractional height shows a hairline of the map.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '40%' },
 });
