@@ -7,7 +7,7 @@ import { PoiIcon } from '@/components/trails/PoiIcon';
 import { getBounds } from '@/lib/geo/getBounds';
 import type { Bounds, LatLon } from '@/lib/geo/types';
 import { getTrailColor } from '@/lib/map/getTrailColor';
-import { formatSvgPath, layOutThumbnail } from '@/lib/map/layOutThumbnail';
+import { formatSvgPath, layOutThumbnail, selectSpacedPois } from '@/lib/map/layOutThumbnail';
 import { MAP_PALETTES } from '@/lib/map/mapPalettes';
 import type { Size } from '@/lib/map/mercator';
 import { PARK_BOUNDS } from '@/lib/map/parkBounds';
@@ -74,14 +74,11 @@ export const ThumbnailPicture = memo(function ThumbnailPicture({
           <Path key={index} d={data} stroke={color} strokeWidth={strokeWidth} />
         ))}
       </Svg>
-      {content.pois?.map((poi) => {
-        const { x, y } = layout.toPoint(poi);
-        return (
-          <View key={poi.id} style={[styles.poi, { left: x, top: y }]}>
-            <PoiIcon category={poi.category} size={POI_SIZE} />
-          </View>
-        );
-      })}
+      {selectSpacedPois(content.pois ?? [], layout, POI_SIZE).map(({ poi, x, y }) => (
+        <View key={poi.id} style={[styles.poi, { left: x, top: y }]}>
+          <PoiIcon category={poi.category} size={POI_SIZE} />
+        </View>
+      ))}
     </>
   );
 });

@@ -24,6 +24,9 @@ test('the built-in map from the whole park to one campfire', async ({ app, page 
     await app.capture(`map-${name}`);
   }
 
+  await app.openSheet({ type: 'trail', trailId: 'haukankierros' });
+  await app.capture('map-selection');
+
   await app.openSheet({ type: 'legend' });
   await app.capture('map-legend');
   await page.getByRole('button', { name: app.translate('common:expandSheet') }).click();

@@ -1,4 +1,5 @@
 import type { Bounds, LatLon } from '@/lib/geo/types';
+import type { Poi } from '@/lib/park/types';
 
 import {
   getFittingZoom,
@@ -66,4 +67,19 @@ export function formatSvgPath(path: readonly LatLon[], { toPoint }: ThumbnailLay
   return points
     .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
     .join('');
+}
+
+/** Returns the `pois` that are at least `minSpacing` points apart. As on the map, the lower rank wins. */
+export function selectSpacedPois(
+  pois: readonly Poi[],
+  { toPoint }: ThumbnailLayout,
+  minSpacing: number,
+): (WorldPoint & { poi: Poi })[] {
+  const selected: (WorldPoint & { poi: Poi })[] = [];
+  for (const poi of [...pois].sort((first, second) => first.rank - second.rank)) {
+    const { x, y } = toPoint(poi);
+    if (selected.every((other) => Math.hypot(other.x - x, other.y - y) >= minSpacing))
+      selected.push({ poi, x, y });
+  }
+  return selected;
 }

@@ -33,6 +33,7 @@ export const MAP_SLOTS = [
   'labels',
   'trail-labels',
   'pois',
+  'pin-dots',
   'saved-places',
   'pins',
   'location',

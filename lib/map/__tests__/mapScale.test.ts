@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
 import { getDistanceM } from '@/lib/geo/getDistanceM';
+import type { Poi } from '@/lib/park/types';
 
 import { CAMERA_OPTIONS } from '../cameraOptions';
 import { getScaleBar, MAX_SCALE_BAR_WIDTH } from '../getScaleBar';
-import { layOutThumbnail } from '../layOutThumbnail';
+import { layOutThumbnail, selectSpacedPois } from '../layOutThumbnail';
 import { projectPosition, unprojectPoint, WORLD_SIZE } from '../mercator';
 import { PARK_BOUNDS, PARK_CENTER } from '../parkBounds';
 
@@ -61,6 +62,12 @@ describe('layOutThumbnail', () => {
         ),
       ).toBe(true);
     }
+  });
+
+  test('keeps the lower rank of two places that would overlap', () => {
+    const pois = [2, 1].map((rank) => ({ ...PARK_CENTER, rank }) as Poi);
+    const selected = selectSpacedPois(pois, layOutThumbnail(PARK_BOUNDS, size), 22);
+    expect(selected.map(({ poi }) => poi.rank)).toEqual([1]);
   });
 
   test('uses the overview for the whole park', () => {

@@ -1,4 +1,7 @@
+import type { Feature } from 'geojson';
+
 import type { LatLon } from '@/lib/geo/types';
+import { THEME_COLORS } from '@/lib/theme/colors';
 
 import { MAP_ICON_SCALE } from '../assetNames';
 import { createCollection, createLineFeature, createPointFeature } from '../geoJson';
@@ -9,9 +12,7 @@ import type { MapOverlay } from '../types';
 import { SELECTED_CASING_WIDTH, SELECTED_WIDTH } from './buildTrailSources';
 import { createFontStack, matchProperty, ROUND_LINE } from './expressions';
 
-const DOT_SCALE = 0.6;
-
-function createLines(paths: readonly (readonly LatLon[])[] = [], isDashed: boolean) {
+function createLines(paths: readonly (readonly LatLon[])[] = [], isDashed: boolean): Feature[] {
   // MapLibre Native rejects the whole collection if a line has fewer than two positions.
   return paths
     .filter((path) => path.length > 1)
@@ -64,18 +65,26 @@ export function buildPinSource(pins: MapOverlay['pins'] = []): MapSource {
     data: createCollection(features),
     layers: [
       {
+        id: 'pin-dots',
+        slot: 'pin-dots',
+        type: 'circle',
+        filter: matchProperty('label', ''),
+        paint: {
+          'circle-radius': 7,
+          'circle-color': THEME_COLORS.light.accentFill,
+          'circle-stroke-color': '#FFFFFF',
+          'circle-stroke-width': 2.5,
+        },
+      },
+      {
         id: 'pins',
         slot: 'pins',
         type: 'symbol',
+        filter: ['!=', ['get', 'label'], ''],
         layout: {
           'symbol-sort-key': ['get', 'order'],
           'icon-image': 'pin',
-          'icon-size': [
-            'case',
-            matchProperty('label', ''),
-            DOT_SCALE / MAP_ICON_SCALE,
-            1 / MAP_ICON_SCALE,
-          ],
+          'icon-size': 1 / MAP_ICON_SCALE,
           'icon-allow-overlap': true,
           'icon-padding': 0,
           'text-field': ['get', 'label'],

@@ -27,7 +27,7 @@ export function createDiscLayout(
     'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
     'text-radial-offset': 1.45,
     'text-justify': 'auto',
-    'text-max-width': 8,
+    'text-max-width': 10,
     'text-optional': true,
   };
 }

@@ -1,4 +1,7 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
 import type { MapFont } from '../assetNames';
 
@@ -35,7 +38,10 @@ export function createFontStack(font: MapFont): string[] {
   return [font];
 }
 
-export function createTextPaint(color: string | ExpressionSpecification, haloColor: string) {
+export function createTextPaint(
+  color: string | ExpressionSpecification,
+  haloColor: string,
+): SymbolLayerSpecification['paint'] {
   return {
     'text-color': color,
     'text-halo-color': haloColor,
