@@ -40,7 +40,7 @@ export const MapLibreSource = memo(function MapLibreSource({
       );
     case 'image':
       return (
-        <ImageSource id={id} url={source.image} coordinates={getCorners(source.bounds)}>
+        <ImageSource id={id} url={source.uri} coordinates={getCorners(source.bounds)}>
           {children}
         </ImageSource>
       );

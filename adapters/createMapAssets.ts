@@ -1,22 +1,30 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { GLYPH_RANGES, LAYER_FILE_NAMES, MAP_FONTS, type MapFont } from '@/lib/map/assetNames';
-import type { MapAssets, MapFiles } from '@/lib/services/MapAssets';
+import { GLYPH_RANGES, MAP_FONTS, type MapFont } from '@/lib/map/assetNames';
+import type { MapAssets } from '@/lib/services/MapAssets';
 
 import { GLYPH_MODULES, HILLSHADE_MODULE, ICON_MODULES, LAYER_MODULES } from './mapAssetModules';
 
-/** Returns a `file://` URI. On Android this unpacks the asset from the app package, once. */
+/**
+ * Returns a `file://` URI. On Android this unpacks the asset from the app package.
+ *
+ * In an Android release build, `Asset.fromModule` leaves an image as a drawable resource, which the
+ * system enlarges by the screen density: 79 MB for the hillshade at 3x. A new `Asset` unpacks it.
+ */
 async function getFileUri(assetModule: number): Promise<string> {
-  const { localUri, name } = await Asset.fromModule(assetModule).downloadAsync();
+  const { name, type, hash, uri } = Asset.fromModule(assetModule);
+  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
   if (localUri === null) throw new Error(`Asset "${name}" has no localUri`);
   return localUri;
 }
 
-async function getLayerUris(): Promise<MapFiles['layerUris']> {
-  const entries = LAYER_FILE_NAMES.map(async (name) => [
+async function getFileUris<Name extends string>(
+  modules: Record<Name, number>,
+): Promise<Record<Name, string>> {
+  const entries = Object.entries<number>(modules).map(async ([name, assetModule]) => [
     name,
-    await getFileUri(LAYER_MODULES[name]),
+    await getFileUri(assetModule),
   ]);
   return Object.fromEntries(await Promise.all(entries));
 }
@@ -37,15 +45,17 @@ export function createMapAssets(): MapAssets {
   return {
     async loadFiles() {
       const glyphDirectory = new Directory(Paths.cache, 'glyphs');
-      const [layerUris] = await Promise.all([
-        getLayerUris(),
+      const [layerUris, iconUris, hillshadeUri] = await Promise.all([
+        getFileUris(LAYER_MODULES),
+        getFileUris(ICON_MODULES),
+        getFileUri(HILLSHADE_MODULE),
         ...MAP_FONTS.map((font) => copyGlyphs(font, glyphDirectory)),
       ]);
       return {
         layerUris,
         glyphUrlTemplate: `${glyphDirectory.uri.replace(/\/$/, '')}/{fontstack}/{range}.pbf`,
-        hillshade: HILLSHADE_MODULE,
-        icons: ICON_MODULES,
+        hillshadeUri,
+        iconUris,
       };
     },
   };

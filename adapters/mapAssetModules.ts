@@ -1,5 +1,4 @@
 import type { GlyphRange, LayerFileName, MapFont, MapIconName } from '@/lib/map/assetNames';
-import type { ImageModule } from '@/lib/map/styleTypes';
 
 // Metro bundles an asset only when its path is written out.
 
@@ -19,7 +18,7 @@ export const LAYER_MODULES: Record<LayerFileName, number> = {
   labels: require('../assets/park/map/labels.geojson'),
 };
 
-export const HILLSHADE_MODULE: ImageModule = require('../assets/park/map/hillshade.png');
+export const HILLSHADE_MODULE: number = require('../assets/park/map/hillshade.png');
 
 export const GLYPH_MODULES: Record<MapFont, Record<GlyphRange, number>> = {
   medium: {
@@ -39,7 +38,7 @@ export const GLYPH_MODULES: Record<MapFont, Record<GlyphRange, number>> = {
   },
 };
 
-export const ICON_MODULES: Record<MapIconName, ImageModule> = {
+export const ICON_MODULES: Record<MapIconName, number> = {
   view: require('../assets/map-icons/view.png'),
   lake: require('../assets/map-icons/lake.png'),
   hut: require('../assets/map-icons/hut.png'),

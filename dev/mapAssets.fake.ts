@@ -12,8 +12,10 @@ export const FAKE_MAP_FILES: MapFiles = {
     LAYER_FILE_NAMES.map((name) => [name, `file:///map/${name}.geojson`]),
   ) as MapFiles['layerUris'],
   glyphUrlTemplate: 'file:///glyphs/{fontstack}/{range}.pbf',
-  hillshade: 1,
-  icons: Object.fromEntries(MAP_ICON_NAMES.map((name) => [name, 1])) as MapFiles['icons'],
+  hillshadeUri: 'file:///map/hillshade.png',
+  iconUris: Object.fromEntries(
+    MAP_ICON_NAMES.map((name) => [name, `file:///icons/${name}.png`]),
+  ) as MapFiles['iconUris'],
 };
 
 export function createFakeMapAssets(): FakeMapAssets {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, processColor } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { FAKE_MAP_FILES } from '@/dev/mapAssets.fake';
@@ -47,7 +48,8 @@ const CAMERA_MOVE: CameraMove = {
 function renderMap(overrides: Partial<MapViewProps> = {}): MapViewProps {
   const props: MapViewProps = {
     baseStyle: buildBaseStyle(FAKE_MAP_FILES.glyphUrlTemplate, '#FFFFFF'),
-    icons: FAKE_MAP_FILES.icons,
+    backgroundColor: '#FFFFFF',
+    iconUris: FAKE_MAP_FILES.iconUris,
     sources: buildAllMapSources(),
     cameraOptions: CAMERA_OPTIONS,
     cameraMove: null,
@@ -74,9 +76,7 @@ async function emitNativeEvent(name: string, nativeEvent: object | null = null):
 }
 
 beforeEach(() => {
-  jest
-    .spyOn(jest.requireActual('react-native').Image, 'resolveAssetSource')
-    .mockReturnValue({ uri: 'file:///image.png', scale: 1 });
+  jest.replaceProperty(Platform, 'OS', 'ios');
   mockNativeModule.setStop.mockClear();
 });
 
@@ -85,16 +85,28 @@ describe('MapLibreMapView', () => {
     'renders every layer of style %s on its source, below its anchor',
     (styleId) => {
       const { sources } = renderMap({ sources: buildAllMapSources({ styleId }) });
+      const [, ...sourceLayers] = findNativeViews('MLRNLayer');
 
-      expect(
-        findNativeViews('MLRNLayer').map(({ props }) => [props.id, props.source, props.beforeId]),
-      ).toEqual(
+      expect(sourceLayers.map(({ props }) => [props.id, props.source, props.beforeId])).toEqual(
         sources.flatMap((source) =>
           source.layers.map(({ id, slot }) => [id, source.id, `slot-${slot}`]),
         ),
       );
     },
   );
+
+  test('recolours the background without replacing the style', () => {
+    const props = renderMap();
+    const { mapStyle } = screen.getByTestId('map').props;
+
+    screen.rerender(<MapLibreMapView {...props} backgroundColor="#161B17" />);
+
+    expect(screen.getByTestId('mlrn-background-layer').props).toMatchObject({
+      id: props.baseStyle.layers[0].id,
+      reactStyle: { backgroundColor: { stylevalue: { value: processColor('#161B17') } } },
+    });
+    expect(screen.getByTestId('map').props.mapStyle).toBe(mapStyle);
+  });
 
   test('hands the static layers over as URIs', () => {
     renderMap();
@@ -159,6 +171,18 @@ describe('MapLibreMapView', () => {
       duration: 600,
       easing: 'linear',
     });
+  });
+
+  test.each([
+    ['android', 14],
+    ['ios', 13],
+  ] as const)('on %s, levels from 60° to zoom 14 by sending zoom %i', async (os, expectedZoom) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    renderMap({ cameraMove: { ...CAMERA_MOVE, pitchDeg: 0 } });
+    await emitNativeEvent('onRegionDidChange', { center: [24.5, 60.3], zoom: 15, pitch: 60 });
+    await emitNativeEvent('onDidFinishLoadingStyle');
+
+    expect(mockNativeModule.setStop.mock.calls[0][1].zoom).toBeCloseTo(expectedZoom);
   });
 
   test.each([

@@ -1,5 +1,4 @@
-import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 import { GLYPH_RANGES, MAP_FONTS } from '@/lib/map/assetNames';
 
@@ -10,26 +9,50 @@ jest.mock('../mapAssetModules', () => {
   const createModules = (prefix: string): object =>
     new Proxy({}, { get: (_, name: string) => prefix + name });
   return {
-    LAYER_MODULES: createModules(''),
+    LAYER_MODULES: { water: 'water' },
+    ICON_MODULES: { pin: 'pin' },
+    HILLSHADE_MODULE: 'hillshade',
     GLYPH_MODULES: new Proxy({}, { get: (_, font: string) => createModules(`${font}-`) }),
   };
 });
 
-/** Writes a file that holds the module's name, as unpacking the asset would. */
-function unpackAsset(name: unknown): Asset {
-  const file = new File(Paths.cache, `ExponentAsset-${name}`);
-  file.write(String(name));
-  return { downloadAsync: async () => ({ localUri: file.uri }) } as Asset;
-}
+// As in an Android release build: a URI is a resource name, and `fromModule` marks an image as
+// downloaded under that name. A download writes a file that holds the name.
+jest.mock('expo-asset', () => {
+  const fileSystem = jest.requireActual('expo-file-system');
+  class Asset {
+    uri: string;
+    localUri: string | null = null;
 
-beforeEach(() => {
-  jest.spyOn(Asset, 'fromModule').mockImplementation(unpackAsset);
+    constructor({ uri }: { uri: string }) {
+      this.uri = uri;
+    }
+
+    static fromModule(uri: string): Asset {
+      const isImage = ['hillshade', 'pin'].includes(uri);
+      return Object.assign(new Asset({ uri }), { localUri: isImage ? uri : null });
+    }
+
+    async downloadAsync(): Promise<Asset> {
+      if (this.localUri !== null) return this;
+      const file = new fileSystem.File(fileSystem.Paths.cache, `ExponentAsset-${this.uri}`);
+      file.write(this.uri);
+      return Object.assign(this, { localUri: file.uri });
+    }
+  }
+  return { Asset };
 });
 
 describe('createMapAssets', () => {
   test('gives each layer as the URI of its file', async () => {
     const { layerUris } = await createMapAssets().loadFiles();
     expect(await new File(layerUris.water).text()).toBe('water');
+  });
+
+  test('gives the images as files, not as drawable resources', async () => {
+    const { hillshadeUri, iconUris } = await createMapAssets().loadFiles();
+    expect(await new File(hillshadeUri).text()).toBe('hillshade');
+    expect(await new File(iconUris.pin).text()).toBe('pin');
   });
 
   test('copies every glyph range to the path that the template gives it', async () => {

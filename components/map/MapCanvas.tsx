@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { StateMessage } from '@/components/ui/StateMessage';
 
 import { MapOrnaments } from './MapOrnaments';
+import { MapStatusBar } from './MapStatusBar';
 import { ParkMap, type MapPressProps } from './ParkMap';
 import { useMapFiles } from './useMapFiles';
 import { useMapPalette } from './useMapPalette';
@@ -16,6 +17,7 @@ export const MapCanvas = memo(function MapCanvas(pressProps: MapPressProps): Rea
   const { land } = useMapPalette();
   return (
     <View style={[styles.canvas, { backgroundColor: land }]}>
+      <MapStatusBar />
       {files && (
         <>
           <ParkMap files={files} {...pressProps} />

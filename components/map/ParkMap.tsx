@@ -43,7 +43,8 @@ export function ParkMap({
   return (
     <services.MapView
       baseStyle={baseStyle}
-      icons={files.icons}
+      backgroundColor={palette.land}
+      iconUris={files.iconUris}
       sources={sources}
       cameraOptions={CAMERA_OPTIONS}
       cameraMove={cameraMove}

@@ -3,6 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import type { MapLibreMap } from 'maplibre-gl';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
+import { BACKGROUND_LAYER_ID } from '@/lib/map/style/buildBaseStyle';
 import type { MapSource } from '@/lib/map/styleTypes';
 import { toCameraStop } from '@/lib/map/toCameraStop';
 import type { MapViewProps } from '@/lib/services/MapView';
@@ -19,7 +20,7 @@ declare global {
 
 /** The preview's stand-in for MapLibre React Native, on maplibre-gl. */
 export function PreviewMapView(props: MapViewProps): ReactElement {
-  const { sources, cameraMove } = props;
+  const { backgroundColor, sources, cameraMove } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const propsRef = useRef(props);
   const drawnSourcesRef = useRef<readonly MapSource[]>([]);
@@ -32,12 +33,16 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
   useEffect(() => {
     const createdMap = createMap(containerRef.current!, () => propsRef.current);
     drawnSourcesRef.current = [];
-    void prepareMap(createdMap, propsRef.current.icons).then(() => setMap(createdMap));
+    void prepareMap(createdMap, propsRef.current.iconUris).then(() => setMap(createdMap));
     return () => {
       window.kaarnaMap = undefined;
       createdMap.remove();
     };
   }, []);
+
+  useEffect(() => {
+    map?.setPaintProperty(BACKGROUND_LAYER_ID, 'background-color', backgroundColor);
+  }, [map, backgroundColor]);
 
   useEffect(() => {
     if (!map) return;

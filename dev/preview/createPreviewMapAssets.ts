@@ -8,10 +8,18 @@ import {
   LAYER_MODULES,
 } from '@/adapters/mapAssetModules';
 import type { GlyphRange, MapFont } from '@/lib/map/assetNames';
-import type { MapAssets, MapFiles } from '@/lib/services/MapAssets';
+import type { MapAssets } from '@/lib/services/MapAssets';
 
 function getAssetUrl(assetModule: number): string {
   return new URL(Asset.fromModule(assetModule).uri, window.location.href).href;
+}
+
+function getAssetUrls<Name extends string>(modules: Record<Name, number>): Record<Name, string> {
+  const entries = Object.entries<number>(modules).map(([name, assetModule]) => [
+    name,
+    getAssetUrl(assetModule),
+  ]);
+  return Object.fromEntries(entries);
 }
 
 /** Serves the bundled map files from the preview's own server. */
@@ -25,15 +33,10 @@ export function createPreviewMapAssets(): MapAssets {
         return { data: await response.arrayBuffer() };
       });
       return {
-        layerUris: Object.fromEntries(
-          Object.entries(LAYER_MODULES).map(([name, assetModule]) => [
-            name,
-            getAssetUrl(assetModule),
-          ]),
-        ) as MapFiles['layerUris'],
+        layerUris: getAssetUrls(LAYER_MODULES),
         glyphUrlTemplate: 'glyphs://{fontstack}/{range}',
-        hillshade: HILLSHADE_MODULE,
-        icons: ICON_MODULES,
+        hillshadeUri: getAssetUrl(HILLSHADE_MODULE),
+        iconUris: getAssetUrls(ICON_MODULES),
       };
     },
   };

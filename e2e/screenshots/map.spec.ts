@@ -34,6 +34,14 @@ test('the built-in map from the whole park to one campfire', async ({ app, page 
   await app.capture('map-legend-end');
 });
 
+test('the region after a theme change', async ({ app, page, colorScheme }) => {
+  await app.open();
+  await app.waitForMap();
+  await jumpTo(page, CAMERAS.region);
+  await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+  await app.capture('map-theme-change');
+});
+
 test('the topo and street backgrounds', async ({ app, page }) => {
   await app.open();
   await app.setFake('tiles', { availability: 'available', tileUrl: await serveTiles(page) });

@@ -51,9 +51,6 @@ export type MapLayer =
   | SlottedLayer<RasterLayerSpecification>
   | SlottedLayer<SymbolLayerSpecification>;
 
-/** A bundled image, as `require` returns it. */
-export type ImageModule = number;
-
 export type MapSourceContent =
   | {
       type: 'geojson';
@@ -62,7 +59,7 @@ export type MapSourceContent =
       /** The simplification tolerance in pixels. */
       tolerance?: number;
     }
-  | { type: 'image'; image: ImageModule; bounds: Bounds }
+  | { type: 'image'; uri: string; bounds: Bounds }
   | { type: 'vector' | 'raster'; tileUrls: string[]; maxZoom: number };
 
 /**

@@ -1,12 +1,11 @@
 import type { LayerFileName, MapIconName } from '@/lib/map/assetNames';
-import type { ImageModule } from '@/lib/map/styleTypes';
 
 export interface MapFiles {
   layerUris: Record<LayerFileName, string>;
   /** A URL template with `{fontstack}` and `{range}`. */
   glyphUrlTemplate: string;
-  hillshade: ImageModule;
-  icons: Record<MapIconName, ImageModule>;
+  hillshadeUri: string;
+  iconUris: Record<MapIconName, string>;
 }
 
 export interface MapAssets {

@@ -3,7 +3,7 @@ import type { Feature } from 'geojson';
 import type { ComponentType } from 'react';
 
 import type { Bounds, LatLon } from '@/lib/geo/types';
-import type { ImageModule, MapSource } from '@/lib/map/styleTypes';
+import type { MapSource } from '@/lib/map/styleTypes';
 import type { EdgeInsets } from '@/lib/map/types';
 
 export interface MapViewport {
@@ -40,7 +40,9 @@ export interface MapViewPress {
 export interface MapViewProps {
   /** The background, the glyph URL and one anchor layer per slot. Read once, on mount. */
   baseStyle: StyleSpecification;
-  icons: Record<string, ImageModule>;
+  /** The current colour of the base style's background layer. */
+  backgroundColor: string;
+  iconUris: Record<string, string>;
   /** A source that keeps its identity is not rendered again. */
   sources: readonly MapSource[];
   cameraOptions: CameraOptions;

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { MAP_PALETTES } from '@/lib/map/mapPalettes';
 import { PARK_CENTER } from '@/lib/map/parkBounds';
 import type { MapSource } from '@/lib/map/styleTypes';
 import { loadParkData } from '@/lib/park/loadParkData';
@@ -58,6 +60,15 @@ describe('the map', () => {
     expect(names).toEqual(loadParkData('fi').pois.map(({ name }) => name));
   });
 
+  test('recolours its background when the theme changes', async () => {
+    const { services } = await renderApp();
+    await act(async () =>
+      settingsStore.getStore(services).getState().updateSettings({ appearance: 'dark' }),
+    );
+
+    expect(getMapProps(services).backgroundColor).toBe(MAP_PALETTES.dark.land);
+  });
+
   test('credits the provider while its tiles show', async () => {
     const services = createFakeServices();
     services.tiles.controls.setState({ availability: 'available' });
@@ -85,6 +96,35 @@ describe('the map', () => {
 
     expect(screen.getByText('Unmarked trail, may be faint')).toBeOnTheScreen();
     expect(screen.getByText('Campfire site')).toBeOnTheScreen();
+  });
+});
+
+describe('the status bar in the light theme', () => {
+  async function renderSatelliteMap(): Promise<void> {
+    const services = createFakeServices();
+    services.tiles.controls.setState({ availability: 'available' });
+    await renderApp({ services, isOnline: true });
+    await act(async () =>
+      settingsStore.getStore(services).getState().updateSettings({ mapStyle: 'satellite' }),
+    );
+    await advanceTime(1000);
+  }
+
+  function getBarStyles(): string[] {
+    return screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.barStyle);
+  }
+
+  test('is light over satellite imagery', async () => {
+    await renderSatelliteMap();
+    expect(getBarStyles()).toEqual(['dark-content', 'light-content']);
+  });
+
+  test('is dark again on another tab', async () => {
+    await renderSatelliteMap();
+    fireEvent.press(screen.getByRole('tab', { name: 'Saved' }));
+    await advanceTime();
+
+    expect(getBarStyles()).toEqual(['dark-content']);
   });
 });
 

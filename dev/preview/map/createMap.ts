@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { LngLat, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 
 import { clampPosition } from '@/lib/map/clampPosition';
@@ -56,12 +55,15 @@ export function createMap(container: HTMLElement, getProps: () => MapViewProps):
   return map;
 }
 
-/** Waits for the base style and adds `icons` to it. */
-export async function prepareMap(map: MapLibreMap, icons: MapViewProps['icons']): Promise<void> {
+/** Waits for the base style and adds the icons to it. */
+export async function prepareMap(
+  map: MapLibreMap,
+  iconUris: MapViewProps['iconUris'],
+): Promise<void> {
   await map.once('style.load');
   await Promise.all(
-    Object.entries(icons).map(async ([name, icon]) => {
-      map.addImage(name, (await map.loadImage(Asset.fromModule(icon).uri)).data);
+    Object.entries(iconUris).map(async ([name, uri]) => {
+      map.addImage(name, (await map.loadImage(uri)).data);
     }),
   );
 }

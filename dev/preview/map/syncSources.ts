@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import type { AddLayerObject, GeoJSONSource, MapLibreMap, SourceSpecification } from 'maplibre-gl';
 
 import { getCorners } from '@/lib/map/geoJson';
@@ -16,7 +15,7 @@ function toSpecification(source: MapSource): SourceSpecification {
     case 'image':
       return {
         type: 'image',
-        url: Asset.fromModule(source.image).uri,
+        url: source.uri,
         coordinates: getCorners(source.bounds),
       };
     case 'vector':

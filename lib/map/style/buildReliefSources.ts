@@ -7,14 +7,14 @@ import { createFontStack, createTextPaint, interpolateZoom } from './expressions
 
 /** The hillshade and the contours. */
 export function buildReliefSources(
-  { hillshade, layerUris }: MapFiles,
+  { hillshadeUri, layerUris }: MapFiles,
   palette: MapPalette,
 ): MapSource[] {
   return [
     {
       id: 'hillshade',
       type: 'image',
-      image: hillshade,
+      uri: hillshadeUri,
       bounds: MAP_BOUNDS,
       layers: [
         {

@@ -86,7 +86,6 @@ export function buildPinSource(pins: MapOverlay['pins'] = []): MapSource {
           'icon-image': 'pin',
           'icon-size': 1 / MAP_ICON_SCALE,
           'icon-allow-overlap': true,
-          'icon-padding': 0,
           'text-field': ['get', 'label'],
           'text-font': createFontStack('semibold'),
           'text-size': 13,

@@ -20,7 +20,8 @@ export function createDiscLayout(
       [12.4, 0.82 / MAP_ICON_SCALE],
       [15, 1 / MAP_ICON_SCALE],
     ),
-    'icon-padding': 1,
+    // An array, because the Android bridge reads this property as one and crashes on a number.
+    'icon-padding': [1],
     'text-field': ['step', ['zoom'], '', NAME_MIN_ZOOM, ['get', 'label']],
     'text-font': createFontStack('semibold'),
     'text-size': interpolateZoom([13, 10.5], [16, 12]),
