@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ElevationProfile } from '@/components/trails/ElevationProfile';
 import { RouteStats } from '@/components/trails/RouteStats';
@@ -24,7 +25,6 @@ import { MeasureMessage } from './MeasureMessage';
 import { openWaypointPicker } from './openWaypointPicker';
 import { RouteDetails } from './RouteDetails';
 import { useMeasureMapPress } from './useMeasureMapPress';
-import { useReturnCount } from './useReturnCount';
 import { useWaypointNames } from './useWaypointNames';
 import { WaypointRow } from './WaypointRow';
 import { WaypointTimeline } from './WaypointTimeline';
@@ -36,13 +36,14 @@ export function MeasureEditor(): ReactElement {
   const { t } = useTranslation('measure');
   const { getRouteName } = useWaypointNames();
   const slots = useAppStore(measureStore, (state) => state.slots);
-  const returnCount = useReturnCount();
+  const [hasStatsLayout, setHasStatsLayout] = useState(false);
   const pressOutcome = useMeasureMapPress(slots);
   const { route, legsBySlot, failure } = useMemo(
     () => measureSlots(getRoutingEngine(), slots),
     [slots],
   );
   const overlay = useMemo(() => getRouteOverlay(slots, route), [slots, route]);
+  if (route === null && hasStatsLayout) setHasStatsLayout(false);
 
   const waypoints = getFilledWaypoints(slots);
   const isTwoPoint = slots.length === MIN_WAYPOINT_COUNT;
@@ -57,12 +58,11 @@ export function MeasureEditor(): ReactElement {
 
   return (
     <Sheet
-      // After a pick from a list, the sheet reopens at its half stop and frames the new route.
-      key={returnCount}
       title={t('title')}
       headerActions={<MeasureHeaderActions />}
       overlay={overlay}
-      cameraTarget={cameraTarget}
+      // The first figures make the sheet taller, so framing their route waits for their layout.
+      cameraTarget={route && !hasStatsLayout ? null : cameraTarget}
       actions={waypoints.length > 0 && <MeasureActions slots={slots} route={walkableRoute} />}
     >
       <MeasureMessage slots={slots} failure={failure} pressOutcome={pressOutcome} />
@@ -79,7 +79,11 @@ export function MeasureEditor(): ReactElement {
           ))}
         </ListCard>
       )}
-      {route && <RouteStats metrics={route} />}
+      {route && (
+        <View onLayout={() => setHasStatsLayout(true)}>
+          <RouteStats metrics={route} />
+        </View>
+      )}
       {walkableRoute && (
         <ElevationProfile path={walkableRoute.geometry} height={MINI_PROFILE_HEIGHT} />
       )}
