@@ -2,9 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { WakeLock } from '@/components/hike/WakeLock';
 import { useTrail } from '@/components/trails/useTrail';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -20,6 +22,7 @@ import { useFlyover } from './useFlyover';
 /** A point stays named for about two seconds after the marker reaches it. */
 const PASSING_DISTANCE_M = 150;
 
+/** Plays the flyover of a trail, with its progress and the trail points that it passes. */
 export function FlyoverSheet({ trailId }: { trailId: string }): ReactElement {
   const { t } = useTranslation('flyover');
   const { formatKilometres } = useFormatter();
@@ -27,64 +30,45 @@ export function FlyoverSheet({ trailId }: { trailId: string }): ReactElement {
   const trail = useTrail(trailId);
   const points = getTrailPoints(usePark(), trail);
   const overlay = useMemo(() => ({ selectedTrailId: trailId }), [trailId]);
-  const { distanceM, isPlaying, isFinished, isMotionReduced, setIsPaused, seekTo } = useFlyover(
-    trail.geometry,
-  );
+  const { distanceM, isPlaying, isFinished, isMotionReduced, setIsPaused, seekTo, replay } =
+    useFlyover(trail.geometry);
 
   const lastPoint = points.filter((point) => point.distanceFromStartM <= distanceM).pop();
   const nextPoint = points.find((point) => point.distanceFromStartM > distanceM);
   const isPassing = lastPoint && distanceM - lastPoint.distanceFromStartM <= PASSING_DISTANCE_M;
-  const namedPoint = isPassing || !nextPoint ? lastPoint : nextPoint;
+  const displayedPoint = isPassing || !nextPoint ? lastPoint : nextPoint;
 
-  function renderControl(): ReactElement {
-    if (isFinished)
-      return (
-        <IconButton
-          icon="refresh"
-          label={t('replay')}
-          isDisabled={!isOnline}
-          onPress={() => seekTo(0)}
-        />
-      );
+  function getControlProps(): { icon: IconName; label: string; onPress(): void } {
+    if (isFinished) return { icon: 'refresh', label: t('replay'), onPress: replay };
     if (isMotionReduced) {
-      return (
-        <IconButton
-          icon="play-skip-forward"
-          label={t('nextPoint')}
-          isDisabled={!isOnline}
-          onPress={() => seekTo(nextPoint?.distanceFromStartM ?? Infinity)}
-        />
-      );
+      const onPress = (): void => seekTo(nextPoint?.distanceFromStartM ?? Infinity);
+      return { icon: 'play-skip-forward', label: t('nextPoint'), onPress };
     }
-    return (
-      <IconButton
-        icon={isPlaying ? 'pause' : 'play'}
-        label={t(isPlaying ? 'pause' : 'resume')}
-        isDisabled={!isOnline}
-        onPress={() => setIsPaused(isPlaying)}
-      />
-    );
+    return isPlaying
+      ? { icon: 'pause', label: t('pause'), onPress: () => setIsPaused(true) }
+      : { icon: 'play', label: t('resume'), onPress: () => setIsPaused(false) };
   }
 
   return (
     <Sheet
       eyebrow={t('title')}
       title={trail.name}
-      headerActions={renderControl()}
+      headerActions={<IconButton {...getControlProps()} isDisabled={!isOnline} />}
       overlay={overlay}
     >
+      {isPlaying && <WakeLock />}
       <View style={styles.progress}>
         <View style={styles.point}>
           <Badge
-            tone={namedPoint === nextPoint ? 'neutral' : 'accent'}
-            label={t(namedPoint === nextPoint ? 'next' : 'passing')}
+            tone={displayedPoint === nextPoint ? 'neutral' : 'accent'}
+            label={t(displayedPoint === nextPoint ? 'next' : 'passing')}
           />
           <AppText variant="bodyMedium" numberOfLines={1} style={styles.pointName}>
-            {namedPoint?.name}
+            {displayedPoint?.name}
           </AppText>
         </View>
         <ProgressBar fraction={distanceM / trail.lengthM} label={t('progressLabel')} />
-        <AppText variant="caption" color="textMuted" style={styles.figures}>
+        <AppText variant="caption" color="textMuted" style={styles.digits}>
           {t('progress', {
             distance: formatKilometres(distanceM),
             length: formatKilometres(trail.lengthM),
@@ -100,5 +84,5 @@ const styles = StyleSheet.create({
   progress: { gap: SPACING.sm },
   point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   pointName: { flex: 1 },
-  figures: { fontVariant: ['tabular-nums'] },
+  digits: { fontVariant: ['tabular-nums'] },
 });

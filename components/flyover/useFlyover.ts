@@ -17,6 +17,7 @@ interface Flyover {
   isMotionReduced: boolean;
   setIsPaused(isPaused: boolean): void;
   seekTo(distanceM: number): void;
+  replay(): void;
 }
 
 const ZOOM = 15.2;
@@ -66,7 +67,7 @@ export function useFlyover(path: readonly Coordinate[]): Flyover {
   }, [isPlaying, lastIndex, frameDurationMs]);
 
   useEffect(() => {
-    return function levelCamera() {
+    return function resetCamera() {
       const { cursor, setCursor, moveCamera } = map.getState();
       setCursor(null);
       moveCamera({ type: 'center', center: cursor ?? path[0], bearingDeg: 0, pitchDeg: 0 });
@@ -84,6 +85,10 @@ export function useFlyover(path: readonly Coordinate[]): Flyover {
     seekTo(distanceM) {
       const index = frames.findIndex((frame) => frame.distanceM >= distanceM);
       setFrameIndex(index === -1 ? lastIndex : index);
+    },
+    replay() {
+      setFrameIndex(0);
+      setIsPaused(false);
     },
   };
 }

@@ -24,10 +24,10 @@ export function DestinationBanner(): ReactElement | null {
     (state) => selectTopSheet(state)?.type === 'destination',
   );
   if (!hasPass || destination === null || isSheetOnTop) return null;
-  return <TimeLeftBanner destination={destination} />;
+  return <RemainingTimeBanner destination={destination} />;
 }
 
-function TimeLeftBanner({ destination }: { destination: Destination }): ReactElement {
+function RemainingTimeBanner({ destination }: { destination: Destination }): ReactElement {
   const { t } = useTranslation('hike');
   const name = useDestinationName(destination);
   const directions = useLiveDirections(destination);
@@ -50,7 +50,8 @@ function TimeLeftBanner({ destination }: { destination: Destination }): ReactEle
     <Banner
       icon="flag-outline"
       title={name}
-      text={[summary, notice?.title].filter(Boolean).join('\n')}
+      tone={summary?.isArrivalOutsideDaylight ? 'warning' : 'neutral'}
+      text={[summary?.text, notice?.title ?? summary?.arrivalText].filter(Boolean).join('\n')}
       accessibilityHint={t('bannerHint')}
       onPress={() => openSheet({ type: 'destination' })}
       dismissLabel={t('end')}

@@ -8,9 +8,9 @@ import { PassLockedSheet } from '@/components/pass/PassLockedSheet';
 import { useHasPass } from '@/components/pass/useHasPass';
 import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
-import { findNearestAmenities } from '@/lib/hike/findNearestAmenities';
-import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
 import { usePark } from '@/components/ui/usePark';
+import { findNearestAmenities } from '@/lib/hike/findNearestAmenities';
+import { isFarFromPark } from '@/lib/location/isFarFromPark';
 import type { CameraTarget } from '@/lib/map/types';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/ui/Note';
 import { StatRow } from '@/components/ui/StatRow';
 import { getSunset } from '@/lib/daylight/getSunset';
-import { ARRIVAL_RADIUS_M } from '@/lib/hike/getRemainingRoute';
+import { ARRIVAL_RADIUS_M } from '@/lib/hike/hasArrived';
 import type { RemainingRoute } from '@/lib/hike/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 
 import { RouteAheadDetails } from './RouteAheadDetails';
 import { useNow } from './useNow';
 
-/** The body of "Time to here" for each way that `remaining` can turn out. */
+/** The body of "Time to here" for each status of `remaining`. */
 export function RemainingDetails({ remaining }: { remaining: RemainingRoute }): ReactElement {
   const { t } = useTranslation(['hike', 'daylight']);
   const { formatDistance, formatTime } = useFormatter();

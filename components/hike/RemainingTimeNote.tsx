@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocationNotice } from '@/components/location/useLocationNotice';
 import { Note } from '@/components/ui/Note';
-import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
+import { isFarFromPark } from '@/lib/location/isFarFromPark';
 import type { Destination } from '@/lib/hike/types';
 
 import { useLiveDirections } from './useLiveDirections';
@@ -24,9 +24,9 @@ export function RemainingTimeNote({
   return (
     <Note
       icon="walk-outline"
-      tone={notice?.tone ?? 'accent'}
-      title={summary}
-      text={notice?.title ?? t('fromYou')}
+      tone={notice?.tone ?? (summary.isArrivalOutsideDaylight ? 'warning' : 'accent')}
+      title={summary.text}
+      text={notice?.title ?? summary.arrivalText ?? t('fromYou')}
     />
   );
 }

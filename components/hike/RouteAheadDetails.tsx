@@ -17,7 +17,7 @@ const MIN_TRAIL_GAP_M = 40;
 /** Distances are shown in steps of 10 m, so a shorter stretch would read "0 m". */
 const MIN_UNMARKED_DISTANCE_M = 5;
 
-/** The time, distance and arrival along trails, with what the paths and the daylight are like. */
+/** The time, distance and arrival along trails, with the unmarked distance and the daylight advice. */
 export function RouteAheadDetails({ remaining }: { remaining: RouteAhead }): ReactElement {
   const { t } = useTranslation(['hike', 'daylight']);
   const { formatDistance, formatMovingTime, formatTime } = useFormatter();
@@ -47,7 +47,7 @@ export function RouteAheadDetails({ remaining }: { remaining: RouteAhead }): Rea
       )}
       <Note
         icon="material:weather-sunset-down"
-        tone={status === 'before_sunset' || status === 'sun_not_risen' ? 'neutral' : 'warning'}
+        tone={status === 'before_sunset' || status === 'near_sunset' ? 'neutral' : 'warning'}
         text={t(`daylight:arrival.${status}`, {
           sunrise: formatTime(sunrise),
           sunset: formatTime(sunset),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -8,16 +8,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
-import { getDestinationCameraTarget } from '@/lib/hike/getDestinationCameraTarget';
 import type { Destination } from '@/lib/hike/types';
-import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
+import { isFarFromPark } from '@/lib/location/isFarFromPark';
 import { destinationStore } from '@/lib/stores/destinationStore';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { RemainingDetails } from './RemainingDetails';
+import { useDestinationCamera } from './useDestinationCamera';
 import { useDestinationName } from './useDestinationName';
 import { useDestinationOverlay } from './useDestinationOverlay';
+import { useEndDestination } from './useEndDestination';
 import { useLiveDirections } from './useLiveDirections';
 import { useRemainingSummary } from './useRemainingSummary';
 
@@ -30,20 +31,12 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
   const name = useDestinationName(destination);
   const directions = useLiveDirections(destination);
   const overlay = useDestinationOverlay(destination, directions);
+  const { cameraTarget, frameDirections } = useDestinationCamera(destination, directions);
   const showDirections = useAppStore(destinationStore, (state) => state.showDirections);
-  const clearDestination = useAppStore(destinationStore, (state) => state.clearDestination);
+  const endDestination = useEndDestination();
   const closeSheet = useAppStore(sheetStore, (state) => state.closeSheet);
 
-  // The camera frames the first fix and each press of Directions, not every location update.
-  const [framedDirections, setFramedDirections] = useState(directions);
-  if (framedDirections === null && directions !== null) setFramedDirections(directions);
-  const cameraTarget = useMemo(
-    () => getDestinationCameraTarget(destination, framedDirections),
-    [destination, framedDirections],
-  );
-
   const remaining = directions && !isFarFromPark(directions.position) ? directions.remaining : null;
-
   const hasArrived = remaining?.status === 'arrived';
   const summary = useRemainingSummary(hasArrived ? null : remaining);
   const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
@@ -52,12 +45,7 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
   function handleDirectionsPress(): void {
     showDirections();
     if (isScreenShort) sheetRef.current?.collapse();
-    setFramedDirections(directions && { ...directions });
-  }
-
-  function finishWalk(): void {
-    closeSheet();
-    clearDestination();
+    frameDirections();
   }
 
   return (
@@ -68,11 +56,23 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
       eyebrow={t('timeToHere')}
       title={name}
       // The collapsed sheet shows only its header.
-      subtitle={isScreenShort && summary && <AppText variant="supportStrong">{summary}</AppText>}
+      subtitle={
+        isScreenShort &&
+        summary && (
+          <>
+            <AppText variant="supportStrong">{summary.text}</AppText>
+            {summary.isArrivalOutsideDaylight && (
+              <AppText variant="caption" color="warningText">
+                {summary.arrivalText}
+              </AppText>
+            )}
+          </>
+        )
+      }
       overlay={overlay}
       cameraTarget={cameraTarget}
       closeLabel={t('end')}
-      onClose={finishWalk}
+      onClose={endDestination}
       onMinimize={closeSheet}
       actions={
         <ButtonRow>
@@ -83,7 +83,7 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
             onPress={() => router.navigate('/share-position')}
           />
           {hasArrived ? (
-            <Button icon="checkmark" label={t('done')} onPress={finishWalk} />
+            <Button icon="checkmark" label={t('done')} onPress={endDestination} />
           ) : (
             <Button
               icon="navigate"

@@ -1,26 +1,31 @@
 import { useMemo } from 'react';
 
 import { useLocationFix } from '@/components/location/useLocationFix';
-import { getRemainingRoute } from '@/lib/hike/getRemainingRoute';
+import { usePark } from '@/components/ui/usePark';
+import { createRemainingRouteFinder } from '@/lib/hike/createRemainingRouteFinder';
 import type { Destination, Directions } from '@/lib/hike/types';
 import { findPoi } from '@/lib/park/findPoi';
-import { usePark } from '@/components/ui/usePark';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 import { settingsStore } from '@/lib/stores/settingsStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
-/** Returns the way from the hiker to `destination` after each location update, or null without a fix. */
+/** Returns the route from the latest precise fix to the destination, or null without such a fix. */
 export function useLiveDirections({ lat, lon, poiId }: Destination): Directions | null {
   const park = usePark();
   const fix = useLocationFix();
   const paceKmh = useAppStore(settingsStore, (state) => state.settings.paceKmh);
 
-  return useMemo(() => {
-    if (fix === null) return null;
+  // Without a fix, opening a POI must not build the routing engine.
+  const hasFix = fix !== null;
+  const findRemainingRoute = useMemo(() => {
+    if (!hasFix) return null;
     const target = (poiId !== null && findPoi(park, poiId)) || { lat, lon };
-    return {
-      position: fix,
-      remaining: getRemainingRoute(getRoutingEngine(), fix, target, paceKmh),
-    };
-  }, [fix, lat, lon, paceKmh, park, poiId]);
+    return createRemainingRouteFinder(getRoutingEngine(), target);
+  }, [hasFix, lat, lon, park, poiId]);
+
+  return useMemo(
+    () =>
+      fix && findRemainingRoute && { position: fix, remaining: findRemainingRoute(fix, paceKmh) },
+    [findRemainingRoute, fix, paceKmh],
+  );
 }

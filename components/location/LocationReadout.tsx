@@ -37,10 +37,11 @@ export function LocationReadout(): ReactElement | null {
   const canLocate = useAppStore(locationStore, selectCanLocate);
   const fix = useAppStore(locationStore, selectPreciseFix);
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
-  const notice = useLocationNotice();
-  // `LocationBanner` says the same while it is visible.
   const isNoticeVisible = useAppStore(locateStore, (state) => state.isNoticeVisible);
-  if (!hasPass || !canLocate || isNoticeVisible) return null;
+  const locationNotice = useLocationNotice();
+  // `LocationBanner` shows the notice while `isNoticeVisible`, which leaves only the fix to show.
+  const notice = isNoticeVisible ? null : locationNotice;
+  if (!hasPass || !canLocate || (isNoticeVisible && fix === null)) return null;
 
   const coordinates = fix && formatCoordinates(fix);
   const measurements = [

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { getTurnDeg } from '@/lib/geo/getTurnDeg';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useIsForeground } from '@/lib/stores/deviceStore';
 
@@ -19,15 +20,12 @@ export function useCompassHeading(isEnabled: boolean): number | null {
     if (!isWatching) return undefined;
     let shownDeg: number | null = null;
     return location.watchHeading((nextDeg) => {
-      if (shownDeg !== null && getTurnDeg(shownDeg, nextDeg) < MIN_HEADING_CHANGE_DEG) return;
+      if (shownDeg !== null && Math.abs(getTurnDeg(shownDeg, nextDeg)) < MIN_HEADING_CHANGE_DEG)
+        return;
       shownDeg = nextDeg;
       setHeadingDeg(nextDeg);
     });
   }, [isWatching, location]);
 
   return isWatching ? headingDeg : null;
-}
-
-function getTurnDeg(fromDeg: number, toDeg: number): number {
-  return Math.abs(((toDeg - fromDeg + 540) % 360) - 180);
 }

@@ -35,13 +35,14 @@ const APPEARANCES: Record<NoticeStatus, Pick<LocationNotice, 'icon' | 'tone'>> =
   waiting: { icon: 'material:satellite-variant', tone: 'neutral' },
   timed_out: { icon: 'material:crosshairs-question', tone: 'warning' },
   stale: { icon: 'time-outline', tone: 'warning' },
+  weak_signal: { icon: 'material:crosshairs-question', tone: 'warning' },
   far: { icon: 'material:map-marker-distance', tone: 'neutral' },
 };
 
 /** Explains why there is no current position in the park, or returns null if there is one. */
 export function useLocationNotice(): LocationNotice | null {
   const { t } = useTranslation('location');
-  const { formatDuration, formatNumber } = useFormatter();
+  const { formatDistance, formatDuration, formatNumber } = useFormatter();
   const { links, location } = useServices();
   const status = useLocationStatus();
   const fix = useAppStore(locationStore, (state) => (status === 'ready' ? null : state.fix));
@@ -61,16 +62,17 @@ export function useLocationNotice(): LocationNotice | null {
     services_off: createSettingsAction(() => location.openServiceSettings()),
     far: { label: t('gettingThere'), onPress: () => navigateToTab('/getting-there') },
   };
-  const titleValues = {
+  const values = {
     // `nowMs` can be a tick behind the timer that marks the fix as stale after one minute.
     age: fix ? formatDuration(Math.max(1, getFixAgeMinutes(fix, nowMs))) : '',
+    accuracy: formatDistance(fix?.accuracyM ?? 0),
     distanceKm: fix ? formatNumber(getDistanceToParkM(fix) / 1000) : '',
   };
 
   return {
     ...APPEARANCES[status],
-    title: t(`status.${status}.title`, titleValues),
-    text: t(`status.${status}.text`),
+    title: t(`status.${status}.title`, values),
+    text: t(`status.${status}.text`, values),
     action: actions[status],
   };
 }

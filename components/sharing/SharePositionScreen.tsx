@@ -9,6 +9,7 @@ import { useRequestLocation } from '@/components/location/useRequestLocation';
 import { useHasPass } from '@/components/pass/useHasPass';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -19,6 +20,7 @@ import { shareLogStore } from '@/lib/stores/shareLogStore';
 import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
+import { CallEmergencyButton } from './CallEmergencyButton';
 import { EmergencyCard } from './EmergencyCard';
 import { PositionCard } from './PositionCard';
 import { ShareHistory } from './ShareHistory';
@@ -49,20 +51,23 @@ export function SharePositionScreen(): ReactElement {
     <Screen
       title={t('title')}
       actions={
-        hasPass ? (
-          <Button
-            icon="share-outline"
-            label={t('share')}
-            isDisabled={fix === null}
-            onPress={handleSharePress}
-          />
-        ) : (
-          <Button
-            icon="lock-closed"
-            label={t('common:unlockWithPass')}
-            onPress={() => router.navigate('/pass')}
-          />
-        )
+        <ButtonRow>
+          <CallEmergencyButton />
+          {hasPass ? (
+            <Button
+              icon="share-outline"
+              label={t('share')}
+              isDisabled={fix === null}
+              onPress={handleSharePress}
+            />
+          ) : (
+            <Button
+              icon="lock-closed"
+              label={t('common:unlockWithPass')}
+              onPress={() => router.navigate('/pass')}
+            />
+          )}
+        </ButtonRow>
       }
     >
       <Section title={t('yourPosition')}>

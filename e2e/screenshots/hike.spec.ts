@@ -86,9 +86,13 @@ test('share position', async ({ app, page }) => {
     .getByRole('button', { name: app.translate('sharing:history.clear') })
     .scrollIntoViewIfNeeded();
   await app.capture('share-03-history');
+  await app.setFake('location', { accuracyM: 800 });
+  await page.clock.setSystemTime('2027-05-15T10:30:00+03:00');
+  await page.getByText(/^N 60°/).scrollIntoViewIfNeeded();
+  await app.capture('share-04-weak-signal');
   await changeSystemSettings(app, { permission: 'denied' });
   await page
     .getByRole('heading', { name: app.translate('sharing:yourPosition') })
     .scrollIntoViewIfNeeded();
-  await app.capture('share-04-denied');
+  await app.capture('share-05-denied');
 });

@@ -2,7 +2,15 @@ import { getDurationWithBreaksMs } from './getLatestStart';
 import { getSunTimes, type SunTimes } from './getSunTimes';
 
 export type ArrivalDaylightStatus =
-  'before_sunset' | 'after_sunset_with_breaks' | 'after_sunset' | 'sun_has_set' | 'sun_not_risen';
+  | 'before_sunset'
+  | 'near_sunset'
+  | 'after_sunset_with_breaks'
+  | 'after_sunset'
+  | 'sun_has_set'
+  | 'sun_not_risen';
+
+/** A smaller margin, breaks included, is within the error of the estimate. */
+const NEAR_SUNSET_MARGIN_MS = 30 * 60_000;
 
 export interface ArrivalDaylight extends SunTimes {
   status: ArrivalDaylightStatus;
@@ -20,7 +28,9 @@ export function getArrivalDaylight(movingMinutes: number, now: Date): ArrivalDay
     if (now >= sunset) return 'sun_has_set';
     if (arrival > sunset) return 'after_sunset';
     if (arrivalWithBreaks > sunset) return 'after_sunset_with_breaks';
-    return now < sunrise ? 'sun_not_risen' : 'before_sunset';
+    if (now < sunrise) return 'sun_not_risen';
+    const marginMs = sunset.getTime() - arrivalWithBreaks.getTime();
+    return marginMs < NEAR_SUNSET_MARGIN_MS ? 'near_sunset' : 'before_sunset';
   }
 
   return { status: getStatus(), arrival, sunrise, sunset };

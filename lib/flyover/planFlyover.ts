@@ -1,4 +1,5 @@
 import { getBearingDeg } from '@/lib/geo/getBearingDeg';
+import { getTurnDeg } from '@/lib/geo/getTurnDeg';
 import { getCoordinateAtDistance, getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
 import type { Coordinate, LatLon } from '@/lib/geo/types';
 
@@ -24,11 +25,6 @@ const LOOK_DISTANCE_M = 150;
 const CENTER_SMOOTHING_M = 40;
 /** The share of the remaining turn that one frame takes, which eases each turn out. */
 const TURN_EASING = 0.12;
-
-/** Returns the signed angle from `fromDeg` to `toDeg`, in [-180, 180). */
-export function getTurnDeg(fromDeg: number, toDeg: number): number {
-  return ((toDeg - fromDeg + 540) % 360) - 180;
-}
 
 /** Returns the camera frames of a flight along `path`, from its first vertex to its last. */
 export function planFlyover(path: readonly Coordinate[]): FlyoverFrame[] {

@@ -2,7 +2,7 @@ import type { LatLon } from '@/lib/geo/types';
 import type { Facility, Poi } from '@/lib/park/types';
 import type { Route, RoutingEngine } from '@/lib/routing/types';
 
-import { hasArrived } from './getRemainingRoute';
+import { hasArrived } from './hasArrived';
 
 export const AMENITY_TYPES = [
   'campfire',

@@ -1,5 +1,5 @@
 import { getBounds } from '@/lib/geo/getBounds';
-import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
+import { isFarFromPark } from '@/lib/location/isFarFromPark';
 import type { CameraTarget } from '@/lib/map/types';
 
 import type { Destination, Directions } from './types';

@@ -8,6 +8,9 @@ export interface Destination extends LatLon {
   poiId: string | null;
 }
 
+/** A POI is reached at its `accessPoint`, which can be far from a lake's or a hill's centre. */
+export type RouteTarget = LatLon & { accessPoint?: LatLon };
+
 export interface StraightLine {
   distanceM: number;
   compassPoint: CompassPoint;

@@ -1,4 +1,5 @@
-import { isFarFromPark } from './getDistanceToParkM';
+import { isFixPrecise } from './fixAccuracy';
+import { isFarFromPark } from './isFarFromPark';
 import type { LocationFix, LocationSnapshot, LocationStatus } from './types';
 
 /** Returns true if the system lets the app read a position, precise or not. */
@@ -7,12 +8,12 @@ export function selectCanLocate({ access }: LocationSnapshot): boolean {
   return access.permission === 'precise' || access.permission === 'approximate';
 }
 
-/** An approximate fix can be kilometres off, so no distance or time is computed from one. */
+/** An approximate or imprecise fix can be kilometres off, so no distance or time is computed from one. */
 export function selectPreciseFix({ access, fix }: LocationSnapshot): LocationFix | null {
-  return access?.permission === 'precise' ? fix : null;
+  return access?.permission === 'precise' && fix !== null && isFixPrecise(fix) ? fix : null;
 }
 
-/** Returns the first obstacle between the hiker and a current position in the park. */
+/** Returns the first unmet condition for a current, precise fix in the park, or `ready`. */
 export function selectLocationStatus(snapshot: LocationSnapshot): LocationStatus {
   const { access, fix } = snapshot;
   if (access === null) return 'waiting';
@@ -21,5 +22,6 @@ export function selectLocationStatus(snapshot: LocationSnapshot): LocationStatus
   if (access.permission !== 'precise') return access.permission;
   if (fix === null) return snapshot.hasTimedOut ? 'timed_out' : 'waiting';
   if (snapshot.isStale) return 'stale';
-  return isFarFromPark(fix) ? 'far' : 'ready';
+  if (isFarFromPark(fix)) return 'far';
+  return isFixPrecise(fix) ? 'ready' : 'weak_signal';
 }

@@ -32,6 +32,7 @@ export type LocationStatus =
   | 'timed_out'
   | 'stale'
   | 'far'
+  | 'weak_signal'
   | 'ready';
 
 export interface LocationSnapshot {

@@ -1,5 +1,6 @@
 import { getDistanceM } from '@/lib/geo/getDistanceM';
 
+import { isFixPrecise } from './fixAccuracy';
 import type { LocationFix, LocationUpdateMode } from './types';
 
 /** An update is due after `intervalMs` or `distanceM`, whichever comes first. */
@@ -21,6 +22,8 @@ export function isUpdateDue(
   mode: LocationUpdateMode,
 ): boolean {
   if (previousFix === null) return true;
+  // A watch often starts with a cell tower's estimate, seconds before the first GPS fix.
+  if (isFixPrecise(fix) && !isFixPrecise(previousFix)) return true;
   const { intervalMs, distanceM } = UPDATE_POLICIES[mode];
   // The absolute value keeps updates coming after the clock is set back.
   const elapsedMs = Math.abs(fix.timestampMs - previousFix.timestampMs);

@@ -1,4 +1,4 @@
-import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
+import { isFarFromPark } from '@/lib/location/isFarFromPark';
 import { selectLocationStatus } from '@/lib/location/locationSelectors';
 import type { LocationSnapshot } from '@/lib/location/types';
 

@@ -1,3 +1,4 @@
+import { shouldReplaceFix } from '@/lib/location/fixAccuracy';
 import { getFixAgeMs, isFixStale, STALE_AFTER_MS } from '@/lib/location/fixAge';
 import type { LocationFix, LocationSnapshot, LocationUpdateMode } from '@/lib/location/types';
 import { watchLocation } from '@/lib/location/watchLocation';
@@ -62,7 +63,9 @@ export const locationStore = defineStore<LocationState>((set, get, { location })
       const { fix } = get();
       if (fix) setFix(fix);
       const stopWatch = watchLocation(location, mode, {
-        onUpdate: setFix,
+        onUpdate(nextFix) {
+          if (shouldReplaceFix(get().fix, nextFix)) setFix(nextFix);
+        },
         onTimeout: () => set({ hasTimedOut: true }),
       });
       return () => {

@@ -1,14 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { WakeLock } from '@/components/hike/WakeLock';
+import { pressButton } from '@/dev/testing/hikeActions';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { mapStore } from '@/lib/stores/mapStore';
 
 const { useReducedMotion } = jest.requireMock('react-native-reanimated');
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function startFlyover() {
   const { services } = await renderApp({ isOnline: true });
@@ -54,6 +51,21 @@ test('the end of the flight offers to play it again', async () => {
   await startFlyover();
   await advanceTime(120_000);
   expect(screen.getByRole('button', { name: 'Play again' })).toBeEnabled();
+});
+
+test('Play again starts the flight, also after a press on the map', async () => {
+  const { services, getMapState } = await startFlyover();
+  await advanceTime(120_000);
+  act(() => services.map.press(getMapState().cursor!));
+  await pressButton('Play again');
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('the screen stays on only while the flight plays', async () => {
+  await startFlyover();
+  expect(screen.UNSAFE_queryByType(WakeLock)).not.toBeNull();
+  await pressButton('Pause');
+  expect(screen.UNSAFE_queryByType(WakeLock)).toBeNull();
 });
 
 test('closing levels the camera and removes the marker', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { Sheet } from '@/components/ui/Sheet';
 import {
   openTimeToHere,
   pressButton,
@@ -8,26 +9,26 @@ import {
   START,
   walkTo,
 } from '@/dev/testing/hikeActions';
-import { findOffTrailPosition, getTestHike } from '@/dev/testing/hikeFixtures';
+import { findOffTrailPosition, getTestHike, HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime } from '@/dev/testing/renderApp';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';
 import { shareLogStore } from '@/lib/stores/shareLogStore';
 
 const { destination } = getTestHike();
 
-function readFigure(label: string): number {
-  const figure = screen.getByLabelText(new RegExp(`^${label}: `));
-  return parseFloat((figure.props['aria-label'] ?? figure.props.accessibilityLabel).split(': ')[1]);
+function getStatValue(label: string): number {
+  const stat = screen.getByLabelText(new RegExp(`^${label}: `));
+  return parseFloat((stat.props['aria-label'] ?? stat.props.accessibilityLabel).split(': ')[1]);
 }
 
 describe('time to here', () => {
   it('acceptance 7: the distance and time decrease as the hiker advances', async () => {
     const app = await renderHike();
     await openTimeToHere(app);
-    const [distanceKm, minutes] = [readFigure('Along trails'), readFigure('Left, moving')];
+    const [distanceKm, minutes] = [getStatValue('Along trails'), getStatValue('Left, moving')];
     await walkTo(app, 800);
-    expect(readFigure('Along trails')).toBeCloseTo(distanceKm - 0.8, 0);
-    expect(readFigure('Left, moving')).toBeLessThan(minutes);
+    expect(getStatValue('Along trails')).toBeCloseTo(distanceKm - 0.8, 0);
+    expect(getStatValue('Left, moving')).toBeLessThan(minutes);
   });
 
   it('shows the time left as soon as a place is tapped', async () => {
@@ -64,7 +65,7 @@ describe('time to here', () => {
     const app = await renderHike();
     jest.setSystemTime(new Date('2026-12-21T15:00+02:00'));
     await openTimeToHere(app);
-    expect(screen.getByText(/^You arrive after sunset at 15:1[23]/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You arrive after sunset \(15:1[23]\)/)).toBeOnTheScreen();
   });
 
   it('repeats the sunset warning in the banner', async () => {
@@ -72,7 +73,27 @@ describe('time to here', () => {
     jest.setSystemTime(new Date('2026-12-21T15:00+02:00'));
     await openTimeToHere(app);
     await pressButton('Hide panel and continue');
-    expect(screen.getByText(/arriving after sunset$/)).toBeOnTheScreen();
+    expect(screen.getByText(/You arrive at 15:\d\d, after sunset$/)).toBeOnTheScreen();
+  });
+
+  it('advises a light on a December night after midnight', async () => {
+    const app = await renderHike();
+    jest.setSystemTime(new Date('2026-12-22T00:30+02:00'));
+    await openTimeToHere(app);
+    expect(screen.getByText(/^The sun rises at 09:2\d\. Keep a light ready/)).toBeOnTheScreen();
+  });
+
+  it('does not announce an arrival from a fix that may be 800 m off', async () => {
+    await openTimeToHere(await renderHike({ position: destination, accuracyM: 800 }));
+    expect(screen.getByText(/^Your position may be 800 m off/)).toBeOnTheScreen();
+    expect(screen.queryByText('You have arrived')).toBeNull();
+  });
+
+  it('frames the route once a hiker who was far away reaches the park', async () => {
+    const app = await renderHike({ position: HELSINKI_CENTRE });
+    await openTimeToHere(app);
+    await setLocation(app, { position: START });
+    expect(screen.UNSAFE_getByType(Sheet).props.cameraTarget.type).toBe('bounds');
   });
 
   it('keeps the destination over a restart', async () => {
@@ -80,7 +101,7 @@ describe('time to here', () => {
     await openTimeToHere(app);
     await app.restart();
     expect(
-      screen.getByRole('button', { name: /^Haukkalampi parking\. .* along trails$/ }),
+      screen.getByRole('button', { name: /^Haukkalampi parking\. .* along trails\sYou arrive at/ }),
     ).toBeOnTheScreen();
   });
 
@@ -146,6 +167,12 @@ describe('share position', () => {
     await setLocation(await renderHike({}, { url }), { position: null });
     await advanceTime(60_000);
     expect(screen.getByText(/^This is where you were at \d\d:\d\d/)).toBeOnTheScreen();
+  });
+
+  it('tells the hiker when the coordinates for the dispatcher are imprecise', async () => {
+    await renderHike({ accuracyM: 800 }, { url });
+    expect(screen.getByText(/^N 60°/)).toBeOnTheScreen();
+    expect(screen.getByText('Say that this may be 800 m off.')).toBeOnTheScreen();
   });
 
   it('gives the dispatcher no coordinates from an approximate fix', async () => {

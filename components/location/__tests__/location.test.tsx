@@ -124,6 +124,13 @@ describe('the readout', () => {
     });
   });
 
+  it('keeps the last coordinates while locate-me reports a stale fix', async () => {
+    await setLocation(await renderHike(), { position: null });
+    await advanceTime(60_000);
+    await pressButton('Show my position');
+    expect(screen.getByText(formatCoordinates(START))).toBeOnTheScreen();
+  });
+
   it('omits an unknown altitude', async () => {
     await renderHike({ position: { lat: START.lat, lon: START.lon } });
     expect(screen.getByText('±8 m')).toBeOnTheScreen();

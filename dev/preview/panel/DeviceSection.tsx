@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { FakeServices } from '../../createFakeServices';
+import type { FakeServices } from '@/dev/createFakeServices';
+
 import { Checkbox } from './Checkbox';
 
 export function DeviceSection({ fakes }: { fakes: FakeServices }): ReactElement {

@@ -10,12 +10,14 @@ import { Select } from './Select';
 import { WalkControls } from './WalkControls';
 
 const PERMISSIONS: LocationPermission[] = ['requestable', 'precise', 'approximate', 'denied'];
+const ACCURACIES_M = [8, 40, 800];
 /** Long enough for the app to render its background state. */
 const SETTINGS_VISIT_MS = 100;
 
 export function LocationSection({ fakes }: { fakes: FakeServices }): ReactElement {
   const { controls } = fakes.location;
-  const { permission, permissionResponse, isServiceEnabled, watchMode } = useStore(controls);
+  const { permission, permissionResponse, isServiceEnabled, accuracyM, watchMode } =
+    useStore(controls);
 
   /** On a phone the hiker leaves the app to change these, and the app rechecks them on return. */
   function changeSystemSettings(settings: Partial<FakeLocationControls>): void {
@@ -43,6 +45,12 @@ export function LocationSection({ fakes }: { fakes: FakeServices }): ReactElemen
         label="Location services"
         isChecked={isServiceEnabled}
         onChange={(isChecked) => changeSystemSettings({ isServiceEnabled: isChecked })}
+      />
+      <Select
+        label="Accuracy (m)"
+        value={accuracyM}
+        options={ACCURACIES_M}
+        onChange={(value) => controls.setState({ accuracyM: value })}
       />
       <WalkControls location={fakes.location} />
       <p>GPS: {watchMode?.replace('_', ' ') ?? 'off'}</p>

@@ -63,8 +63,10 @@ describe('getStartAdvice', () => {
 
 describe('getArrivalDaylight on 21 December', () => {
   it.each([
+    ['00:30', 'sun_not_risen'],
     ['08:00', 'sun_not_risen'],
-    ['13:00', 'before_sunset'],
+    ['12:30', 'before_sunset'],
+    ['13:00', 'near_sunset'],
     ['14:00', 'after_sunset_with_breaks'],
     ['14:30', 'after_sunset'],
     ['15:30', 'sun_has_set'],

@@ -1,7 +1,8 @@
 import { getDistanceM } from '@/lib/geo/getDistanceM';
+import { getTurnDeg } from '@/lib/geo/getTurnDeg';
 import { loadParkData } from '@/lib/park/loadParkData';
 
-import { getTurnDeg, MAX_TURN_PER_FRAME_DEG, planFlyover } from '../planFlyover';
+import { MAX_TURN_PER_FRAME_DEG, planFlyover } from '../planFlyover';
 
 const { trails } = loadParkData();
 

@@ -33,6 +33,8 @@ describe('status', () => {
     [{ permission: 'approximate' }, 'approximate'],
     [{ position: null }, 'waiting'],
     [{ position: HELSINKI_CENTRE }, 'far'],
+    [{ accuracyM: 100 }, 'ready'],
+    [{ accuracyM: 101 }, 'weak_signal'],
   ] as const)('of a device with %j is %s', async (deviceState, expectedStatus) => {
     services.location.controls.setState(deviceState);
     await startUpdates();
@@ -60,6 +62,32 @@ describe('status', () => {
     services.location.controls.setState({ permission: 'precise' });
     await getLocationState().refreshAccess();
     expect(selectPreciseFix(getLocationState())).toBeNull();
+  });
+});
+
+describe('an imprecise fix', () => {
+  it('is not offered for distances', async () => {
+    services.location.controls.setState({ accuracyM: 800 });
+    await startUpdates();
+    expect(selectPreciseFix(getLocationState())).toBeNull();
+  });
+
+  it('is replaced by the first precise fix, without waiting for the update interval', async () => {
+    services.location.controls.setState({ accuracyM: 800 });
+    await startUpdates();
+    services.location.controls.setState({ accuracyM: 8 });
+    jest.advanceTimersByTime(1000);
+    expect(selectLocationStatus(getLocationState())).toBe('ready');
+  });
+
+  it.each([
+    [5, 8],
+    [10, 800],
+  ])('%d minutes after a precise one leaves an accuracy of %d m', async (minutes, accuracyM) => {
+    await startUpdates();
+    services.location.controls.setState({ accuracyM: 800 });
+    jest.advanceTimersByTime(minutes * 60_000);
+    expect(getLocationState().fix).toMatchObject({ accuracyM });
   });
 });
 
