@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'flatbush',
   'flatqueue',
+  'saxen',
   'suncalc',
   'd3-',
   'internmap',

@@ -12,6 +12,7 @@ const SCREENSHOT_VARIANTS = [
   { name: 'light-small', viewport: SMALL_PHONE, colorScheme: 'light', locale: 'en-GB' },
   { name: 'dark-small', viewport: SMALL_PHONE, colorScheme: 'dark', locale: 'en-GB' },
   { name: 'finnish-small', viewport: SMALL_PHONE, colorScheme: 'light', locale: 'fi-FI' },
+  { name: 'double-text-large', viewport: LARGE_PHONE, colorScheme: 'light', locale: 'sv-FI' },
 ] as const;
 
 export default defineConfig({

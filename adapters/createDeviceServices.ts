@@ -12,6 +12,7 @@ import { createMapAssets } from './createMapAssets';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { createNotificationService } from './createNotificationService';
 import { createOfflinePacks } from './createOfflinePacks';
+import { createSystemAppearance } from './createSystemAppearance';
 import { createTextShare } from './createTextShare';
 import { createTileService } from './createTileService';
 import { MapLibreMapView } from './MapLibreMapView';
@@ -32,6 +33,7 @@ export function createDeviceServices(billing: Billing): Services {
     notifications: createNotificationService(),
     offlinePacks: createOfflinePacks(),
     storage: createAsyncStorage(),
+    systemAppearance: createSystemAppearance(),
     textShare: createTextShare(),
     tiles: createTileService(),
   };

@@ -51,6 +51,8 @@ export function createFakeServices(): FakeServices {
     notifications: createFakeNotifications(),
     offlinePacks: createFakeOfflinePacks(),
     storage: createFakeStorage(),
+    // Neither a browser nor a test has system surfaces to theme.
+    systemAppearance: { setAppearance: () => {} },
     textShare: createFakeTextShare(),
     tiles: createFakeTiles(),
   };

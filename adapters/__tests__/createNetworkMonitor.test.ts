@@ -9,7 +9,7 @@ const ONLINE = { isConnected: true, isInternetReachable: true };
 const OFFLINE = { isConnected: false, isInternetReachable: false };
 const flushPromises = () => new Promise(setImmediate);
 
-function subscribe(initialState) {
+function subscribeListener(initialState) {
   jest.mocked(Network.getNetworkStateAsync).mockResolvedValue(initialState);
   const listener = jest.fn();
   createNetworkMonitor().subscribe(listener);
@@ -25,20 +25,20 @@ test.each([
   [OFFLINE, false],
   [{ isConnected: true, isInternetReachable: false }, false],
 ])('the state %j is reported as online: %s', async (state, expected) => {
-  const { listener } = subscribe(state);
+  const { listener } = subscribeListener(state);
   await flushPromises();
   expect(listener.mock.calls).toEqual([[expected]]);
 });
 
 test('the answer to a query does not overwrite a newer event', async () => {
-  const { listener, emitNetworkState } = subscribe(ONLINE);
+  const { listener, emitNetworkState } = subscribeListener(ONLINE);
   emitNetworkState(OFFLINE);
   await flushPromises();
   expect(listener).toHaveBeenLastCalledWith(false);
 });
 
 test('returning to the foreground queries the state again', async () => {
-  const { listener, emitAppState } = subscribe(OFFLINE);
+  const { listener, emitAppState } = subscribeListener(OFFLINE);
   await flushPromises();
   jest.mocked(Network.getNetworkStateAsync).mockResolvedValue(ONLINE);
   emitAppState('active');

@@ -8,6 +8,7 @@ import { useColorScheme } from 'react-native';
 
 import { i18n } from '@/lib/i18n/i18n';
 import { resolveLanguage } from '@/lib/i18n/resolveLanguage';
+import { useServices } from '@/lib/services/ServicesContext';
 import { settingsStore } from '@/lib/stores/settingsStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { THEME_COLORS, type ThemeMode } from '@/lib/theme/colors';
@@ -23,6 +24,7 @@ const NAVIGATION_THEMES: Record<ThemeMode, NavigationTheme> = {
 
 /** Provides the theme and the language that the settings and the device select. */
 export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  const { systemAppearance } = useServices();
   const appearance = useAppStore(settingsStore, (state) => state.settings.appearance);
   const languagePreference = useAppStore(settingsStore, (state) => state.settings.language);
   const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -33,6 +35,8 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
   }, [language]);
+
+  useEffect(() => systemAppearance.setAppearance(appearance), [systemAppearance, appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(THEME_COLORS[mode].background);

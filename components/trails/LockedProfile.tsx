@@ -2,15 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
 import { Button } from '@/components/ui/Button';
-import { SvgBlur } from '@/components/ui/SvgBlur';
 import { SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
 
-/** A decorative ridge that is the same for every trail. */
-const PLACEHOLDER_PATH = 'M16 88 50 52 85 60 130 26 170 18 205 44 240 36 285 58 334 50V92H16Z';
+/** Soft blobs that read as a blurred ridge. They are the same for every trail. */
+const PLACEHOLDER_HILLS = [
+  { cx: 60, cy: 68, rx: 60, ry: 36 },
+  { cx: 150, cy: 54, rx: 90, ry: 52 },
+  { cx: 230, cy: 64, rx: 70, ry: 40 },
+  { cx: 296, cy: 70, rx: 54, ry: 32 },
+];
 
 /** Stands where the elevation profile would be, and leads to the Pass screen. */
 export function LockedProfile(): ReactElement {
@@ -26,9 +30,15 @@ export function LockedProfile(): ReactElement {
         preserveAspectRatio="none"
         style={StyleSheet.absoluteFill}
       >
-        <SvgBlur radius={6}>
-          <Path d={PLACEHOLDER_PATH} fill={colors.accentFill} opacity={0.28} />
-        </SvgBlur>
+        <Defs>
+          <RadialGradient id="lockedHill">
+            <Stop offset={0.45} stopColor={colors.accentFill} stopOpacity={0.22} />
+            <Stop offset={1} stopColor={colors.accentFill} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        {PLACEHOLDER_HILLS.map((hill) => (
+          <Ellipse key={hill.cx} {...hill} fill="url(#lockedHill)" />
+        ))}
       </Svg>
       <Button
         icon="lock-closed"

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import { View } from 'react-native';
 
-import { TEXT_STYLES } from '@/lib/theme/typography';
-import { useTheme } from '@/lib/theme/useTheme';
+import { RADIUS } from '@/lib/theme/layout';
 
-import { SvgBlur } from './SvgBlur';
+import { createThemedStyles } from './createThemedStyles';
 
 /** Stands where a locked figure would be. It holds no value, so there is none to read out. */
 export function BlurredFigure(): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Svg width={44} height={TEXT_STYLES.figure.lineHeight}>
-      <SvgBlur radius={3.5}>
-        <Rect x={6} y={9} width={31} height={13} rx={4} fill={colors.textMuted} opacity={0.6} />
-      </SvgBlur>
-    </Svg>
-  );
+  return <View style={useStyles().smudge} />;
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // A shadow blurs alike on both platforms; a blur view or an SVG filter does not on Android.
+  smudge: {
+    width: 28,
+    height: 6,
+    marginHorizontal: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.iconDisabled,
+    boxShadow: `0 0 7px 6px ${colors.iconDisabled}`,
+  },
+}));

@@ -6,10 +6,11 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { AppText } from './AppText';
-import { DenseButtonContext } from './ButtonRow';
+import { ButtonRowContext } from './ButtonRow';
 import { createThemedStyles } from './createThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'accent' | 'text' | 'danger';
 
@@ -54,7 +55,10 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isDense = useContext(DenseButtonContext);
+  const isInRow = useContext(ButtonRowContext);
+  const isDense = useIsNarrowScreen() && isInRow;
+  // The lock says that a press opens Pass, so it stays where other icons give way.
+  const isIconVisible = !isLoading && (!isDense || icon?.startsWith('lock'));
   const labelColor = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
   const hasDisabledFill = isDisabled && variant !== 'text';
   return (
@@ -68,13 +72,14 @@ export function Button({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
+        isInRow && styles.inRow,
         isDense && styles.dense,
         hasDisabledFill && styles.disabled,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-      {!isLoading && !isDense && icon && <Icon name={icon} color={colors[labelColor]} size={19} />}
+      {isIconVisible && icon && <Icon name={icon} color={colors[labelColor]} size={19} />}
       <View style={styles.texts}>
         <AppText
           variant={isCompact || isDense ? 'supportStrong' : 'bodyStrong'}
@@ -117,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
   text: { borderColor: 'transparent', minHeight: MIN_TOUCH_SIZE },
   danger: { backgroundColor: colors.errorSurface, borderColor: colors.errorSurface },
   compact: { minHeight: MIN_TOUCH_SIZE },
+  inRow: { flexGrow: 1 },
   dense: { paddingHorizontal: SPACING.xs + 2 },
   disabled: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
   texts: { flexShrink: 1 },

@@ -3,19 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/layout';
 
-import { useIsNarrowScreen } from './useIsNarrowScreen';
-
-/** True for buttons that share a row on a narrow screen, which then drop their icons. */
-export const DenseButtonContext = createContext(false);
+/** True inside a `ButtonRow`, whose buttons share one height and the row's width. */
+export const ButtonRowContext = createContext(false);
 
 /** Lays buttons side by side, and wraps them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <DenseButtonContext.Provider value={useIsNarrowScreen()}>
+    <ButtonRowContext.Provider value>
       <View style={styles.row}>
         {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
       </View>
-    </DenseButtonContext.Provider>
+    </ButtonRowContext.Provider>
   );
 }
 

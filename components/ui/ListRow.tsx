@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -25,6 +25,9 @@ interface ListRowProps {
   isFlush?: boolean;
 }
 
+/** With less room than this for the texts, at the system's font scale, `trailing` wraps below. */
+const MIN_BODY_WIDTH = 130;
+
 export function ListRow({
   title,
   subtitle,
@@ -40,7 +43,11 @@ export function ListRow({
   const { colors } = useTheme();
   const icon = endIcon ?? (onPress && !value && !trailing ? 'chevron-forward' : undefined);
   const label = [title, subtitle, value].filter(Boolean).join(', ');
-  const bodyStyle = [styles.body, isFlush && styles.flushBody];
+  const bodyStyle = [
+    styles.body,
+    { flexBasis: MIN_BODY_WIDTH * PixelRatio.getFontScale() },
+    isFlush && styles.flushBody,
+  ];
   const content = (
     <>
       {leading}
@@ -85,10 +92,17 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
   inset: { paddingHorizontal: 14 },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 52,
     paddingVertical: SPACING.md,
     flexDirection: 'row',

@@ -35,9 +35,15 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = SPACING.xl + (actions ? 0 : insets.bottom);
+  // The keyboard covers the home bar, so the dock needs no room for it then.
+  const homeBarPadding = actions ? Math.max(insets.bottom - SPACING.lg, 0) : 0;
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBarPadding}
+      style={styles.screen}
+    >
       <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
         <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />
         <AppText role="heading" variant="title" style={styles.title}>

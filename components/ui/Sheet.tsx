@@ -34,6 +34,8 @@ export interface SheetHandle {
 
 interface SheetProps extends Omit<SheetHeaderProps, 'onClose'> {
   children?: ReactNode;
+  /** Follows `children`, and shows only when the sheet is pulled up. */
+  details?: ReactNode;
   /** The docked action row. */
   actions?: ReactNode;
   /** What the map draws while this sheet is open. Memoise it. */
@@ -48,6 +50,7 @@ interface SheetProps extends Omit<SheetHeaderProps, 'onClose'> {
 /** The sheet over the map, with peek, half and full stops and a docked action row. */
 export function Sheet({
   children,
+  details,
   actions,
   overlay,
   cameraTarget,
@@ -66,6 +69,8 @@ export function Sheet({
   const [screenHeight, handleScreenLayout] = useLayoutHeight();
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
   const [contentHeight, handleContentLayout] = useLayoutHeight();
+  const [lastDetailsHeight, handleDetailsLayout] = useLayoutHeight();
+  const detailsHeight = details ? lastDetailsHeight : 0;
   const [dockHeight, handleDockLayout] = useLayoutHeight();
 
   const stops = useMemo(
@@ -75,9 +80,10 @@ export function Sheet({
         topInset: insets.top,
         headerHeight,
         contentHeight,
+        detailsHeight,
         dockHeight,
       }),
-    [screenHeight, insets.top, headerHeight, contentHeight, dockHeight],
+    [screenHeight, insets.top, headerHeight, contentHeight, detailsHeight, dockHeight],
   );
   useSheetMapEffects({
     overlay,
@@ -140,6 +146,11 @@ export function Sheet({
             <View onLayout={handleContentLayout} style={styles.content}>
               {children}
             </View>
+            {details && (
+              <View onLayout={handleDetailsLayout} style={[styles.content, styles.details]}>
+                {details}
+              </View>
+            )}
           </BottomSheetScrollView>
         </BottomSheet>
       )}
@@ -172,6 +183,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.sm,
     gap: SPACING.lg,
   },
+  details: { paddingTop: SPACING.sm },
   dock: {
     position: 'absolute',
     left: 0,

@@ -47,7 +47,12 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
                 </AppText>
               )}
             </View>
-            <AppText variant="caption" color="textMuted" style={isNarrow && styles.narrowLabel}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={1.6}
+              style={isNarrow && styles.narrowLabel}
+            >
               {label}
             </AppText>
           </View>

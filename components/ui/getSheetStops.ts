@@ -4,6 +4,8 @@ export interface SheetMeasurements {
   /** The handle and the header. */
   headerHeight: number;
   contentHeight: number;
+  /** Content that only the full stop reveals. */
+  detailsHeight: number;
   /** The docked action row, or the bottom inset if there is none. */
   dockHeight: number;
 }
@@ -23,6 +25,7 @@ export function getSheetStops({
   topInset,
   headerHeight,
   contentHeight,
+  detailsHeight,
   dockHeight,
 }: SheetMeasurements): [number, number, number] {
   const fittedHeight = headerHeight + contentHeight + dockHeight;
@@ -30,6 +33,9 @@ export function getSheetStops({
   const maxFullHeight = screenHeight - topInset - FULL_TOP_MARGIN;
   const peek = Math.max(Math.round(headerHeight + dockHeight), 1);
   const half = Math.max(Math.round(Math.min(fittedHeight, maxHalfHeight)), peek + 1);
-  const full = Math.max(Math.round(Math.min(fittedHeight, maxFullHeight)), half + 1);
+  const full = Math.max(
+    Math.round(Math.min(fittedHeight + detailsHeight, maxFullHeight)),
+    half + 1,
+  );
   return [peek, half, full];
 }

@@ -15,8 +15,10 @@ interface OpenOptions {
 /** A morning with hours of daylight left. */
 const DEFAULT_TIME = '2027-05-15T09:41:00+03:00';
 const LONG_PRESS_MS = 800;
-/** Sheets and the camera finish their animations within this time. */
-const ANIMATION_MS = 700;
+/** A screen transition finishes within this time. */
+const TRANSITION_MS = 400;
+/** Software rendering drops frames, so stillness is counted in frames, not in time. */
+const STABLE_FRAME_COUNT = 20;
 /** The status bar and home bar of a 390 × 844 phone, and the status bar of a 320 × 568 one. */
 const LARGE_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
@@ -61,13 +63,22 @@ export class AppDriver {
     );
   }
 
+  /** Waits until the map has loaded and neither it nor a sheet has moved for several frames. */
   async waitForMap() {
-    await this.page.waitForTimeout(ANIMATION_MS);
-    await this.page.waitForFunction(
-      () => window.kaarnaMap?.loaded() && !window.kaarnaMap.isMoving(),
-      null,
-      { timeout: 90_000 },
-    );
+    await this.page.waitForFunction(() => window.kaarnaMap?.loaded(), null, { timeout: 90_000 });
+    await this.page.evaluate(async (requiredFrameCount) => {
+      let previousLayout = '';
+      let stableFrameCount = 0;
+      while (stableFrameCount < requiredFrameCount) {
+        await new Promise(requestAnimationFrame);
+        const headings = [...document.querySelectorAll('[role="heading"]')];
+        const layout = headings.map((heading) => heading.getBoundingClientRect().y).join();
+        const isStable =
+          layout === previousLayout && window.kaarnaMap.loaded() && !window.kaarnaMap.isMoving();
+        stableFrameCount = isStable ? stableFrameCount + 1 : 0;
+        previousLayout = layout;
+      }
+    }, STABLE_FRAME_COUNT);
   }
 
   /** Presses the map at `position`, which must be visible. */
@@ -95,7 +106,7 @@ export class AppDriver {
     });
     const isMapVisible = await this.page.locator('.maplibregl-canvas').isVisible();
     if (isMapVisible) await this.waitForMap();
-    await this.page.waitForTimeout(ANIMATION_MS);
+    await this.page.waitForTimeout(TRANSITION_MS);
     await this.page.screenshot({ path: `screenshots/${this.projectName}/${name}.png` });
   }
 }

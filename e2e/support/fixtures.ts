@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
+import { simulateLargeText } from './simulateLargeText';
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 
@@ -16,6 +17,8 @@ export const test = base.extend<{ app: AppDriver }>({
     );
     // Without Metro's sockets, a file saved during a run cannot reload the page.
     await context.routeWebSocket(/./, () => {});
+    if (testInfo.project.name.startsWith('double-text'))
+      await page.addInitScript(simulateLargeText);
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       if (message.type() === 'error') problems.push(message.text().slice(0, 1000));

@@ -11,6 +11,7 @@ import type { MapViewComponent } from './MapView';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { NotificationService } from './NotificationService';
 import type { OfflinePacks } from './OfflinePacks';
+import type { SystemAppearance } from './SystemAppearance';
 import type { TextShare } from './TextShare';
 import type { TileService } from './TileService';
 
@@ -29,6 +30,7 @@ export interface Services {
   notifications: NotificationService;
   offlinePacks: OfflinePacks;
   storage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
   textShare: TextShare;
   tiles: TileService;
 }

@@ -2,7 +2,13 @@ import fc from 'fast-check';
 
 import { getSheetStops } from '../getSheetStops';
 
-const PHONE = { screenHeight: 800, topInset: 40, headerHeight: 100, dockHeight: 80 };
+const PHONE = {
+  screenHeight: 800,
+  topInset: 40,
+  headerHeight: 100,
+  detailsHeight: 0,
+  dockHeight: 80,
+};
 
 test('short content fits the half stop', () => {
   expect(getSheetStops({ ...PHONE, contentHeight: 150 })[1]).toBe(330);
@@ -12,6 +18,12 @@ test('long content leaves the map visible at the half stop and clears the status
   expect(getSheetStops({ ...PHONE, contentHeight: 2000 })).toEqual([180, 480, 752]);
 });
 
+test('details count in the full stop only', () => {
+  expect(getSheetStops({ ...PHONE, contentHeight: 150, detailsHeight: 200 })).toEqual([
+    180, 330, 530,
+  ]);
+});
+
 test('the stops always increase', () => {
   const height = fc.nat(2000);
   const measurements = fc.record({
@@ -19,6 +31,7 @@ test('the stops always increase', () => {
     topInset: height,
     headerHeight: height,
     contentHeight: height,
+    detailsHeight: height,
     dockHeight: height,
   });
   fc.assert(
