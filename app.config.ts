@@ -28,7 +28,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // By default AsyncStorage stays out of backups, and a new phone would lose every saved record.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APPLICATION_ID,

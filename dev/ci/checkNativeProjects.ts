@@ -69,6 +69,7 @@ function checkIosProject(): void {
 
   const infoPlist = readProjectFile('ios/Kaarna/Info.plist');
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
+  assert.match(infoPlist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
   assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), [
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
