@@ -43,6 +43,14 @@ export function TrailSheet({ trailId }: { trailId: string }): ReactElement {
 
   const isMarked = isMarkedTrail(trail);
   const { lat, lon } = trail.geometry[0];
+  // Without the pass most of these are locked, so the free list of points goes before them.
+  const tools = (
+    <ButtonRow>
+      <FollowButton name={trail.name} path={trail.geometry} trailId={trailId} />
+      <FlyoverTrailButton trailId={trailId} />
+      <ExportGpxButton name={trail.name} path={trail.geometry} />
+    </ButtonRow>
+  );
   return (
     <Sheet
       ref={sheetRef}
@@ -80,13 +88,9 @@ export function TrailSheet({ trailId }: { trailId: string }): ReactElement {
           text={t(`wheelchair.${trail.wheelchairAccess}`)}
         />
       )}
-      <ButtonRow>
-        <FollowButton name={trail.name} path={trail.geometry} trailId={trailId} />
-        <FlyoverTrailButton trailId={trailId} />
-        <ExportGpxButton name={trail.name} path={trail.geometry} />
-      </ButtonRow>
-      {hasPass && <LatestStartNote movingMinutes={movingMinutes} />}
+      {hasPass && tools}
       <TrailPointList trail={trail} />
+      {hasPass ? <LatestStartNote movingMinutes={movingMinutes} /> : tools}
       <TrailAccess trail={trail} />
       {trail.links.length > 0 && (
         <Section title={t('links')}>

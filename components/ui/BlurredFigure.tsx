@@ -15,6 +15,7 @@ const useStyles = createThemedStyles((colors) => ({
   smudge: {
     width: 28,
     height: 6,
+    marginTop: 13,
     marginHorizontal: 8,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.iconDisabled,

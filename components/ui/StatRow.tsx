@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderLeftColor: colors.border,
   },
   // A unit can make its line slightly taller; the shared height keeps the labels level.
-  figure: { minHeight: 35, justifyContent: 'center' },
+  figure: { minHeight: 34 },
   unit: { fontSize: 16, color: colors.textSecondary },
   narrowFigure: { fontSize: 23 },
   narrowLabel: { fontSize: 11 },

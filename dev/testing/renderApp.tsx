@@ -14,6 +14,11 @@ interface RenderOptions {
   isOnline?: boolean;
 }
 
+// Daylight advice depends on the clock, so every test starts on the same spring morning.
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-05-15T09:41:00+03:00') });
+});
+
 /** Advances Jest's fake timers and lets the promises that they resolve settle. */
 export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
