@@ -42,7 +42,9 @@ const CHILD_ROLES: Partial<Record<ElementRole, Map<string, ElementRole>>> = {
 export const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export interface GpxBuilder {
-  openElement(qualifiedName: string, attributes: Record<string, string>): void;
+  openElement(qualifiedName: string, getAttributes: () => Record<string, string>): void;
+  /** False inside an element whose text is not kept. */
+  needsText(): boolean;
   appendText(text: string): void;
   closeElement(): void;
   hasRoot(): boolean;
@@ -82,7 +84,7 @@ export function createGpxBuilder(getLineNumber: () => number): GpxBuilder {
   }
 
   return {
-    openElement(qualifiedName, attributes) {
+    openElement(qualifiedName, getAttributes) {
       const localName = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
       if (role === 'document' && localName !== 'gpx') {
         throw new GpxError('not_gpx', `Not a GPX file: the root element is <${qualifiedName}>`);
@@ -92,10 +94,10 @@ export function createGpxBuilder(getLineNumber: () => number): GpxBuilder {
       if (role === 'ignored') return;
       text = '';
       if (role === 'point') {
-        point = parsePosition(attributes);
+        point = parsePosition(getAttributes());
         segment.push(point);
       } else if (role === 'waypoint') {
-        waypoints.push({ ...parsePosition(attributes), name: null });
+        waypoints.push({ ...parsePosition(getAttributes()), name: null });
         point = waypoints[waypoints.length - 1];
       } else if (role === 'track' || role === 'route') {
         tracks.push({ name: null, segments: [] });
@@ -104,8 +106,10 @@ export function createGpxBuilder(getLineNumber: () => number): GpxBuilder {
       }
     },
 
+    needsText: () => role === 'elevation' || role === 'trackName' || role === 'waypointName',
+
     appendText(chunk) {
-      if (role === 'elevation' || role === 'trackName' || role === 'waypointName') text += chunk;
+      text += chunk;
     },
 
     closeElement() {

@@ -1,3 +1,5 @@
+import { GpxError } from './GpxError';
+
 export const MAX_FILE_SIZE_MB = 10;
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 
@@ -12,3 +14,9 @@ export const MAX_WAYPOINT_COUNT = 200;
 
 /** AsyncStorage on Android holds 6 MB in all, which the other records share. */
 export const MAX_STORED_CHARACTER_COUNT = 3_000_000;
+
+export function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
+    throw new GpxError('too_large', `The file is larger than ${MAX_FILE_SIZE_MB} MB`);
+  }
+}

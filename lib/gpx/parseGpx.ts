@@ -1,21 +1,20 @@
-import { SaxesParser } from 'saxes';
+import { Parser, type DecodeEntities, type GetContext } from 'saxen';
 
 import { runInSlices, type SlicedTask, type SliceOptions } from '@/lib/async/runInSlices';
 
 import { createGpxBuilder, REPLACEMENT_CHARACTER } from './createGpxBuilder';
 import { GpxError } from './GpxError';
-import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB } from './limits';
+import { assertFileSize } from './limits';
 import type { GpxDocument } from './types';
 
 /** About 2 ms of parsing without a JIT. */
-const CHUNK_LENGTH = 4096;
-/** Some apps leave the "&" in names and links unescaped, which XML forbids. */
-const BARE_AMPERSAND = /&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\dA-Fa-f]+);)/g;
-/** Zero-padded, so that it is told from the file's own text in CDATA, where nothing is decoded. */
-const AMPERSAND_REFERENCE = '&#00038;';
+const CHUNK_LENGTH = 8192;
+/** XML allows spaces around an attribute's "=", but saxen drops such an attribute. */
+const SPACED_COORDINATE_ATTRIBUTE = /(\s(?:lat|lon))\s*=\s*(?=["'])/g;
+/** The references from U+10000 up, such as emoji, which saxen would truncate to 16 bits. */
+const LONG_CHARACTER_REFERENCE = /&#(\d{5,6}|x[\dA-F]{5});/gi;
 
-/** Returns the index of the first tag. Blank lines before it would be an XML error. */
-function findMarkupStart(text: string): number {
+function assertXmlText(text: string): void {
   // `\s` also matches a byte order mark.
   const startIndex = text.search(/\S/);
   if (startIndex === -1) throw new GpxError('no_points', 'The file is empty');
@@ -23,39 +22,63 @@ function findMarkupStart(text: string): number {
     throw new GpxError('not_utf8', 'The file is not UTF-8 text');
   }
   if (text[startIndex] !== '<') throw new GpxError('not_gpx', 'Not a GPX file: it is not XML');
-  return startIndex;
+}
+
+function decodeText(text: string, decodeEntities: DecodeEntities): string {
+  if (!text.includes('&')) return text;
+  return decodeEntities(
+    text.replace(LONG_CHARACTER_REFERENCE, (reference, digits: string) => {
+      const codePoint = Number(`0${digits}`);
+      return codePoint > 0xffff ? String.fromCodePoint(codePoint) : reference;
+    }),
+  );
+}
+
+/** Returns the end of a tag, so that saxen buffers nothing and counts lines from the next chunk. */
+function findChunkEnd(text: string, startIndex: number): number {
+  const tagEnd = />(?=\s*<)/g;
+  tagEnd.lastIndex = startIndex + CHUNK_LENGTH;
+  return tagEnd.test(text) ? tagEnd.lastIndex : text.length;
 }
 
 function* parseChunks(text: string): SlicedTask<GpxDocument> {
-  if (text.length > MAX_FILE_SIZE_BYTES) {
-    throw new GpxError('too_large', `The file is larger than ${MAX_FILE_SIZE_MB} MB`);
-  }
-  const startIndex = findMarkupStart(text);
-  const skippedLineCount = text.slice(0, startIndex).split('\n').length - 1;
+  assertFileSize(text.length);
+  assertXmlText(text);
   // Namespaces stay unresolved, because some devices use prefixes that they never declare.
-  const parser = new SaxesParser({ xmlns: false, position: false });
-  const getLineNumber = (): number => parser.line + skippedLineCount;
+  const parser = new Parser();
+  let chunkStartIndex = 0;
+  let getContext: GetContext;
+  const getLineNumber = (): number =>
+    text.slice(0, chunkStartIndex).split('\n').length + getContext().line;
   const builder = createGpxBuilder(getLineNumber);
 
-  parser.on('opentag', ({ name, attributes }) => builder.openElement(name, attributes));
-  parser.on('text', builder.appendText);
-  parser.on('cdata', (data) => builder.appendText(data.replaceAll(AMPERSAND_REFERENCE, '&')));
-  parser.on('closetag', builder.closeElement);
-  parser.on('error', ({ message }) => {
+  parser.on('openTag', (name, getAttributes, _decodeEntities, _isSelfClosing, getTagContext) => {
+    getContext = getTagContext;
+    builder.openElement(name, getAttributes);
+  });
+  parser.on('text', (content, decodeEntities) => {
+    if (builder.needsText()) builder.appendText(decodeText(content, decodeEntities));
+  });
+  parser.on('cdata', (content) => {
+    if (builder.needsText()) builder.appendText(content);
+  });
+  parser.on('closeTag', builder.closeElement);
+  parser.on('error', ({ message }, getErrorContext) => {
+    getContext = getErrorContext;
     throw new GpxError('malformed', `Malformed XML: ${message}`, getLineNumber());
   });
 
-  for (let index = startIndex; index < text.length;) {
-    // A chunk ends with a tag, so that no entity reference is cut in two.
-    const endIndex = text.indexOf('>', index + CHUNK_LENGTH) + 1 || text.length;
-    const chunk = text.slice(index, endIndex);
-    parser.write(chunk.includes('&') ? chunk.replace(BARE_AMPERSAND, AMPERSAND_REFERENCE) : chunk);
-    index = endIndex;
-    yield index / text.length;
+  while (chunkStartIndex < text.length) {
+    const endIndex = findChunkEnd(text, chunkStartIndex);
+    const chunk = text.slice(chunkStartIndex, endIndex);
+    const hasSpacedAttribute = chunk.includes(' =') || chunk.includes('= ');
+    parser.write(hasSpacedAttribute ? chunk.replace(SPACED_COORDINATE_ATTRIBUTE, '$1=') : chunk);
+    chunkStartIndex = endIndex;
+    yield chunkStartIndex / text.length;
   }
   if (!builder.hasRoot()) throw new GpxError('not_gpx', 'Not a GPX file: it has no <gpx> element');
   if (!builder.isRootClosed()) throw new GpxError('truncated', 'The file ends before </gpx>');
-  parser.close();
+  parser.end();
 
   const document = builder.getDocument();
   if (document.tracks.length === 0 && document.waypoints.length === 0) {

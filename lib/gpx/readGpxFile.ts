@@ -4,12 +4,7 @@ import { MAP_BOUNDS } from '@/lib/map/parkBounds';
 import type { PickedDocument } from '@/lib/services/DocumentService';
 
 import { GpxError } from './GpxError';
-import {
-  MAX_FILE_SIZE_BYTES,
-  MAX_FILE_SIZE_MB,
-  MAX_TRACK_COUNT,
-  MAX_WAYPOINT_COUNT,
-} from './limits';
+import { assertFileSize, MAX_TRACK_COUNT, MAX_WAYPOINT_COUNT } from './limits';
 import { parseGpx } from './parseGpx';
 import type { GpxDocument, GpxTrack } from './types';
 
@@ -39,9 +34,7 @@ export async function readGpxFile(
   document: PickedDocument,
   options?: SliceOptions,
 ): Promise<GpxFile> {
-  if (document.sizeBytes > MAX_FILE_SIZE_BYTES) {
-    throw new GpxError('too_large', `The file is larger than ${MAX_FILE_SIZE_MB} MB`);
-  }
+  assertFileSize(document.sizeBytes);
   const text = await document.readText().catch((error: unknown) => {
     throw new GpxError('unreadable', `Reading "${document.name}" failed: ${String(error)}`);
   });

@@ -19,6 +19,10 @@ test.each([
   ['a byte order mark', `\uFEFF${wrapGpx(TRACK)}`],
   ['blank lines before the declaration', `\n\n${wrapGpx(TRACK)}`],
   ['Windows line ends', wrapGpx(TRACK).replaceAll('\n', '\r\n')],
+  ['single quotes', wrapGpx(TRACK).replaceAll('"', "'")],
+  ['spaces around "="', wrapGpx(TRACK.replaceAll('=', ' = '))],
+  ['a comment and a document type', `<!DOCTYPE gpx><gpx><!-- <wpt/> -->${TRACK}</gpx>`],
+  ['the padding that a watch leaves after the end', `${wrapGpx(TRACK)}\0\0\0`],
   ['namespace prefixes', wrapGpx(TRACK).replace(/<(\/?)(?=[a-z])/g, '<$1g:')],
   [
     'extensions with an undeclared prefix',
@@ -70,6 +74,8 @@ test('reads waypoints', async () => {
 test.each([
   ['Tea &amp; coffee', 'Tea & coffee'],
   ['Tea & coffee', 'Tea & coffee'],
+  ['Fire &#128293;&#x1F525;', 'Fire 🔥🔥'],
+  ['Fire &#55357;&#56613;', 'Fire 🔥'],
   ['<![CDATA[Tea & <coffee> &amp;]]>', 'Tea & <coffee> &amp;'],
   ['\n  Va\u0308a\u0308r&#228;\n  järvi ', 'Väärä järvi'],
 ])('reads the name %j', async (markup, expectedName) => {
@@ -112,4 +118,13 @@ test('names the line and the value of an invalid coordinate', async () => {
   await expect(parseGpx(`\n${wrapGpx('<wpt lat="91" lon="24.5"/>')}`)).rejects.toThrow(
     'lat="91" lon="24.5" (line 4)',
   );
+});
+
+test.each([
+  ['an invalid coordinate', '<wpt lat="91" lon="24.5"/>'],
+  ['a mismatched tag', '<wpt lat="60" lon="24"></trk>'],
+])('names the line of %s many chunks into the file', async (_, fault) => {
+  const text = wrapGpx(`${formatWatchTrack('Long', Array(500).fill(POINTS[0]))}\n${fault}`);
+  const lineNumber = text.split('\n').indexOf(fault) + 1;
+  await expect(parseGpx(text)).rejects.toMatchObject({ lineNumber });
 });
