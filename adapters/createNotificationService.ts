@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 import type {
   NotificationPermission,
@@ -6,6 +7,8 @@ import type {
 } from '@/lib/services/NotificationService';
 
 const CHANNEL_ID = 'reminders';
+/** Android 14 denies exact alarms by default, and expo-notifications then sets an inexact one. */
+const ANDROID_14_API_LEVEL = 34;
 
 function convertPermission({
   status,
@@ -63,5 +66,9 @@ export function createNotificationService(): NotificationService {
     },
 
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    needsExactAlarmAccess: () =>
+      Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
+    openExactAlarmSettings: () =>
+      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
   };
 }

@@ -11,6 +11,8 @@ export interface FakeNotificationsState {
   /** What the user answers to the system prompt. */
   promptAnswer: NotificationPermission;
   shouldFailScheduling: boolean;
+  needsExactAlarmAccess: boolean;
+  exactAlarmSettingsOpenCount: number;
   pendingNotifications: LocalNotification[];
 }
 
@@ -23,6 +25,8 @@ export function createFakeNotifications(): FakeNotifications {
     permission: 'requestable',
     promptAnswer: 'granted',
     shouldFailScheduling: false,
+    needsExactAlarmAccess: false,
+    exactAlarmSettingsOpenCount: 0,
     pendingNotifications: [],
   }));
 
@@ -56,6 +60,13 @@ export function createFakeNotifications(): FakeNotifications {
 
     async cancelNotification(id) {
       controls.setState({ pendingNotifications: getOtherNotifications(id) });
+    },
+
+    needsExactAlarmAccess: () => controls.getState().needsExactAlarmAccess,
+
+    async openExactAlarmSettings() {
+      const { exactAlarmSettingsOpenCount } = controls.getState();
+      controls.setState({ exactAlarmSettingsOpenCount: exactAlarmSettingsOpenCount + 1 });
     },
   };
 }

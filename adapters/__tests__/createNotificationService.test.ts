@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createNotificationService } from '../createNotificationService';
 
@@ -70,4 +71,17 @@ test('a notification that is due while the app is open is shown', async () => {
   await expect(
     handler!.handleNotification({} as Notifications.Notification),
   ).resolves.toMatchObject({ shouldShowBanner: true });
+});
+
+test.each([
+  ['android', 33, false],
+  ['android', 34, true],
+  ['ios', '34', false],
+] as const)('whether %s %s needs exact alarm access', (system, version, expected) => {
+  const replacedSystem = jest.replaceProperty(Platform, 'OS', system);
+  const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  const needsAccess = notifications.needsExactAlarmAccess();
+  replacedSystem.restore();
+  versionSpy.mockRestore();
+  expect(needsAccess).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -6,10 +6,9 @@ import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatRow } from '@/components/ui/StatRow';
 import type { FollowState } from '@/lib/follow/followState';
-import { getBounds } from '@/lib/geo/getBounds';
 import { useFormatter } from '@/lib/i18n/useFormatter';
-import type { CameraTarget } from '@/lib/map/types';
 
+import { useRouteOverview } from './useRouteOverview';
 import { useStopFollowing } from './useStopFollowing';
 
 const MS_PER_MINUTE = 60_000;
@@ -22,16 +21,9 @@ export function ArrivalSheet({
   const { t } = useTranslation('follow');
   const { formatDistance, formatDuration, formatTime } = useFormatter();
   const stopFollowing = useStopFollowing();
-  const overlay = useMemo(() => ({ routeLines: [route.path] }), [route]);
-  const cameraTarget = useMemo(
-    (): CameraTarget => ({ type: 'bounds', bounds: getBounds(route.path) }),
-    [route],
-  );
+  const { overlay, cameraTarget } = useRouteOverview(route);
   const arrivalTimeMs = progress.hypotheses[0].timestampMs;
-  const elapsedMinutes = Math.max(
-    Math.round((arrivalTimeMs - session.startTimeMs) / MS_PER_MINUTE),
-    0,
-  );
+  const elapsedMs = Math.max(arrivalTimeMs - (session.joinTimeMs ?? arrivalTimeMs), 0);
 
   return (
     <Sheet
@@ -45,7 +37,10 @@ export function ArrivalSheet({
       <StatRow
         stats={[
           { label: t('arrival.length'), value: formatDistance(route.lengthM) },
-          { label: t('arrival.elapsed'), value: formatDuration(elapsedMinutes) },
+          {
+            label: t('arrival.elapsed'),
+            value: formatDuration(Math.round(elapsedMs / MS_PER_MINUTE)),
+          },
           { label: t('arrival.time'), value: formatTime(arrivalTimeMs) },
         ]}
       />

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocationNotice } from '@/components/location/useLocationNotice';
@@ -7,17 +7,23 @@ import { useMovingMinutes } from '@/components/trails/useMovingMinutes';
 import { Banner } from '@/components/ui/Banner';
 import type { FollowState } from '@/lib/follow/followState';
 import { useFormatter } from '@/lib/i18n/useFormatter';
-import { destinationStore } from '@/lib/stores/destinationStore';
 import { followStore } from '@/lib/stores/followStore';
-import { mapStore } from '@/lib/stores/mapStore';
 import { selectTopSheet, sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
+import { useBannerOverlay } from './useBannerOverlay';
 import { useFollowOverlay } from './useFollowOverlay';
 import { useGuidance } from './useGuidance';
+import { useOverdueMessage } from './useOverdueMessage';
+import { useRouteOverview } from './useRouteOverview';
 import { useStopFollowing } from './useStopFollowing';
 import { useTurnaround } from './useTurnaround';
 import { useWayToRouteText } from './useWayToRouteText';
+
+interface WalkBannerProps {
+  state: FollowState;
+  onPress(): void;
+}
 
 /** Keeps the walk on the map while its sheet is not on top. */
 export function FollowBanner(): ReactElement | null {
@@ -42,40 +48,34 @@ export function FollowBanner(): ReactElement | null {
       />
     );
   }
-  if (!hasPass) {
-    return (
-      <Banner
-        icon="lock-closed-outline"
-        tone="warning"
-        title={t('paused.title')}
-        text={t('paused.text')}
-        onPress={openFollowSheet}
-        onDismiss={stopFollowing}
-      />
-    );
-  }
+  if (!hasPass) return <PausedBanner state={current} onPress={openFollowSheet} />;
   return <ProgressBanner state={current} onPress={openFollowSheet} />;
 }
 
-function ProgressBanner({ state, onPress }: { state: FollowState; onPress(): void }): ReactElement {
+function PausedBanner({ state, onPress }: WalkBannerProps): ReactElement {
+  const { t } = useTranslation('follow');
+  useBannerOverlay(useRouteOverview(state.route).overlay);
+  return (
+    <Banner
+      icon="lock-closed-outline"
+      tone="warning"
+      title={t('paused.title')}
+      text={t('paused.text')}
+      accessibilityHint={t('bannerHint')}
+      onPress={onPress}
+    />
+  );
+}
+
+function ProgressBanner({ state, onPress }: WalkBannerProps): ReactElement {
   const { t } = useTranslation('follow');
   const { formatDistance, formatMovingTime } = useFormatter();
   const guidance = useGuidance(state);
-  const overlay = useFollowOverlay(guidance);
   const minutes = useMovingMinutes(guidance.remaining);
   const wayToRouteText = useWayToRouteText(guidance.wayToRoute);
-  const isTurnaroundDue = useTurnaround(state)?.status === 'due';
+  const overdueMessage = useOverdueMessage(useTurnaround(state));
   const locationNotice = useLocationNotice();
-  const hasOpenSheet = useAppStore(sheetStore, ({ stack }) => stack.length > 0);
-  const hasDestination = useAppStore(destinationStore, ({ destination }) => destination !== null);
-  const setOverlay = useAppStore(mapStore, (store) => store.setOverlay);
-
-  // An open sheet owns the overlay, and after it a destination.
-  useEffect(() => {
-    if (hasOpenSheet || hasDestination) return undefined;
-    setOverlay(overlay);
-    return () => setOverlay({});
-  }, [hasOpenSheet, hasDestination, overlay, setOverlay]);
+  useBannerOverlay(useFollowOverlay(guidance));
 
   const pressProps = { onPress, accessibilityHint: t('bannerHint') };
   if (state.progress.status === 'off_route') {
@@ -95,9 +95,9 @@ function ProgressBanner({ state, onPress }: { state: FollowState; onPress(): voi
   });
   return (
     <Banner
-      icon={isTurnaroundDue ? 'material:weather-sunset-down' : 'walk'}
-      tone={isTurnaroundDue ? 'warning' : 'neutral'}
-      title={isTurnaroundDue ? t('turnaround.due.title') : state.session.name}
+      icon={overdueMessage ? 'material:weather-sunset-down' : 'walk'}
+      tone={overdueMessage ? 'warning' : 'neutral'}
+      title={overdueMessage?.title ?? state.session.name}
       text={[summary, locationNotice?.title].filter(Boolean).join('\n')}
       {...pressProps}
     />

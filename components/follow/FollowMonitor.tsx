@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useHasPass } from '@/components/pass/useHasPass';
 import type { FollowState } from '@/lib/follow/followState';
+import { useIsForeground } from '@/lib/stores/deviceStore';
 import { followStore, selectIsFollowing } from '@/lib/stores/followStore';
 import { locationStore } from '@/lib/stores/locationStore';
 import { notificationStore } from '@/lib/stores/notificationStore';
@@ -10,6 +11,7 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { useFollowAlerts } from './useFollowAlerts';
 import { useFollowPosition } from './useFollowPosition';
+import { useIsFarFromPark } from './useIsFarFromPark';
 import { useReturnPlanning } from './useReturnPlanning';
 import { useTurnaround } from './useTurnaround';
 import { TURNAROUND_NOTIFICATION_ID, useTurnaroundReminder } from './useTurnaroundReminder';
@@ -21,9 +23,16 @@ export function FollowMonitor(): ReactElement | null {
   );
   const isHydrated = useAppStore(followStore, (state) => state.isHydrated);
   const cancelNotification = useAppStore(notificationStore, (state) => state.cancelNotification);
+  const stopExpiredWalk = useAppStore(followStore, (state) => state.stopExpiredWalk);
+  const isForeground = useIsForeground();
+  const isFarFromPark = useIsFarFromPark();
+
+  useEffect(() => {
+    if (isForeground) stopExpiredWalk();
+  }, [isForeground, stopExpiredWalk]);
 
   // A reminder outlives the pass: a trial that ends in the forest must not take it away.
-  const needsReminder = current !== null && !current.session.isReturn;
+  const needsReminder = current !== null && !current.session.isReturn && !isFarFromPark;
   useEffect(() => {
     if (isHydrated && !needsReminder) cancelNotification(TURNAROUND_NOTIFICATION_ID);
   }, [isHydrated, needsReminder, cancelNotification]);

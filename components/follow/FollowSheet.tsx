@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { PassLockedSheet } from '@/components/pass/PassLockedSheet';
 import { useHasPass } from '@/components/pass/useHasPass';
 import { followStore } from '@/lib/stores/followStore';
 import { sheetStore } from '@/lib/stores/sheetStore';
@@ -8,6 +7,7 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { ArrivalSheet } from './ArrivalSheet';
 import { GuidanceSheet } from './GuidanceSheet';
+import { PausedSheet } from './PausedSheet';
 
 export function FollowSheet(): ReactElement | null {
   const hasPass = useHasPass();
@@ -21,6 +21,6 @@ export function FollowSheet(): ReactElement | null {
 
   if (!current) return null;
   if (current.progress.status === 'arrived') return <ArrivalSheet state={current} />;
-  if (!hasPass) return <PassLockedSheet title={current.session.name} />;
+  if (!hasPass) return <PausedSheet state={current} />;
   return <GuidanceSheet key={current.session.startTimeMs} state={current} />;
 }

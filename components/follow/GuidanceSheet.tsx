@@ -1,73 +1,71 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { LocationStateMessage } from '@/components/location/LocationStateMessage';
-import { ElevationProfile } from '@/components/trails/ElevationProfile';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { canReverse, type FollowState } from '@/lib/follow/followState';
-import { isClockwise } from '@/lib/follow/isClockwise';
-import { hasElevations } from '@/lib/gpx/trackGeometry';
-import { followStore } from '@/lib/stores/followStore';
+import type { FollowState } from '@/lib/follow/followState';
+import { getWinding } from '@/lib/follow/getWinding';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
-import { NextPoiRow } from './NextPoiRow';
-import { RemainingStats } from './RemainingStats';
-import { ReminderNote } from './ReminderNote';
+import { FollowOptions } from './FollowOptions';
+import { ProgressProfile } from './ProgressProfile';
+import { RemainingSummary } from './RemainingSummary';
 import { ReturnButton } from './ReturnButton';
-import { TurnaroundNote } from './TurnaroundNote';
 import { useFollowCamera } from './useFollowCamera';
 import { useFollowOverlay } from './useFollowOverlay';
 import { useGuidance } from './useGuidance';
+import { useOverdueMessage } from './useOverdueMessage';
 import { useStopFollowing } from './useStopFollowing';
 import { useTurnaround } from './useTurnaround';
 import { useWayToRouteText } from './useWayToRouteText';
 
-const PROFILE_HEIGHT = 96;
+/** On a shorter screen, the profile would cover too much of the map. */
+const MIN_TALL_SCREEN_HEIGHT = 700;
 
 /** Minimising this sheet leaves the walk on the map, in `FollowBanner`. */
 export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
   const { t } = useTranslation('follow');
   const { session, route, progress } = state;
   const guidance = useGuidance(state);
-  const { isReversed, wayToRoute, nextPoi } = guidance;
+  const { isReversed, wayToRoute } = guidance;
   const turnaround = useTurnaround(state);
+  const overdueMessage = useOverdueMessage(turnaround);
   const overlay = useFollowOverlay(guidance);
   const cameraTarget = useFollowCamera(state, guidance);
   const wayToRouteText = useWayToRouteText(wayToRoute);
   const stopFollowing = useStopFollowing();
   const closeSheet = useAppStore(sheetStore, (store) => store.closeSheet);
-  const reverseDirection = useAppStore(followStore, (store) => store.reverseDirection);
-  const setKeepsScreenOn = useAppStore(followStore, (store) => store.setKeepsScreenOn);
-  const directedPath = useMemo(
-    () => (isReversed ? [...route.path].reverse() : route.path),
-    [route, isReversed],
-  );
-  const loopDirection = useMemo(
-    () => (isClockwise(directedPath) ? 'clockwise' : 'anticlockwise'),
-    [directedPath],
-  );
+  const winding = useMemo(() => getWinding(route, isReversed), [route, isReversed]);
 
-  const turnaroundNote = turnaround && <TurnaroundNote turnaround={turnaround} />;
-  const isTurnaroundUrgent = turnaround?.status === 'due';
+  const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
+  const hasRoomForProfile = !isScreenShort && progress.status === 'on_route' && !overdueMessage;
+  const profile = <ProgressProfile route={route} guidance={guidance} />;
   return (
     <Sheet
-      eyebrow={route.isLoop ? t(`eyebrow.${loopDirection}`) : t('eyebrow.linear')}
+      eyebrow={t(`eyebrow.${session.isReturn ? 'return' : (winding ?? 'linear')}`)}
       title={session.name}
       subtitle={
         <AppText variant="caption" color="textSecondary">
           {t('foregroundOnly')}
         </AppText>
       }
+      closeLabel={t('closeAndStop')}
       onClose={stopFollowing}
       onMinimize={closeSheet}
       overlay={overlay}
       cameraTarget={cameraTarget}
+      details={
+        <>
+          {!hasRoomForProfile && profile}
+          <FollowOptions state={state} turnaround={turnaround} />
+        </>
+      }
       actions={
         <ButtonRow>
           <Button variant="secondary" label={t('stop')} onPress={stopFollowing} />
@@ -82,33 +80,11 @@ export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
       {progress.status === 'not_joined' && wayToRoute && (
         <Note icon="compass-outline" title={t('notJoined')} text={wayToRouteText} />
       )}
-      {isTurnaroundUrgent && turnaroundNote}
-      <RemainingStats remaining={guidance.remaining} />
-      {hasElevations(directedPath) && (
-        <ElevationProfile
-          path={directedPath}
-          height={PROFILE_HEIGHT}
-          progressM={guidance.progressM}
-        />
+      {overdueMessage && (
+        <Note icon="material:weather-sunset-down" tone="warning" {...overdueMessage} />
       )}
-      {nextPoi && <NextPoiRow nextPoi={nextPoi} />}
-      {!isTurnaroundUrgent && turnaroundNote}
-      {turnaround?.status === 'upcoming' && <ReminderNote />}
-      <SwitchRow
-        isFlush
-        title={t('keepScreenOn.title')}
-        subtitle={t('keepScreenOn.text')}
-        value={session.keepsScreenOn}
-        onChange={setKeepsScreenOn}
-      />
-      {canReverse(state) && (
-        <Button
-          variant="secondary"
-          icon="swap-vertical"
-          label={t('reverse')}
-          onPress={reverseDirection}
-        />
-      )}
+      <RemainingSummary guidance={guidance} turnaround={turnaround} isReturn={session.isReturn} />
+      {hasRoomForProfile && profile}
     </Sheet>
   );
 }

@@ -35,7 +35,8 @@ export function useStartFollowing(): (request: FollowRequest) => void {
       const state = store.getState();
       const replaced = selectIsFollowing(state) ? state.current : null;
       // Following the current trail again would forget the progress and where the walk began.
-      const isSameTrail = replaced !== null && replaced.session.trailId === request.trailId;
+      const isSameTrail =
+        request.trailId !== undefined && request.trailId === replaced?.session.trailId;
       if (!isSameTrail) state.startFollowing(request);
       if (!isSameTrail && replaced) {
         showToast({

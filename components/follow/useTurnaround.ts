@@ -8,18 +8,16 @@ import { settingsStore } from '@/lib/stores/settingsStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { useFollowPosition } from './useFollowPosition';
+import { useIsFarFromPark } from './useIsFarFromPark';
 
-/** Returns null until the ways back are computed, and on a walk that is itself the way back. */
+/** Returns null until the ways back are computed, on the way back itself, and away from the park. */
 export function useTurnaround(state: FollowState): Turnaround | null {
-  const plan = useAppStore(followStore, ({ returnPlan }) => returnPlan);
+  const isFarFromPark = useIsFarFromPark();
+  const plan = useAppStore(followStore, ({ returnPlan }) => (isFarFromPark ? null : returnPlan));
   const paceKmh = useAppStore(settingsStore, ({ settings }) => settings.paceKmh);
   const fix = useFollowPosition();
   const nowMs = useNow();
-  const position = state.progress.status === 'off_route' ? fix : null;
-  const wayToStart = useMemo(
-    () => plan && findWayToStart(state, plan, position),
-    [state, plan, position],
-  );
+  const wayToStart = useMemo(() => plan && findWayToStart(state, plan, fix), [state, plan, fix]);
   return useMemo(
     () => plan && wayToStart && getTurnaround(state, plan, wayToStart, paceKmh, nowMs),
     [state, plan, wayToStart, paceKmh, nowMs],

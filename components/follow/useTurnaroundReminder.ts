@@ -33,6 +33,7 @@ export function useTurnaroundReminder(turnaround: Turnaround | null): void {
   const title = t('reminder.title');
   const body = turnaround && t('reminder.body', { sunset: formatTime(turnaround.sunsetMs) });
   const channelName = t('reminder.channelName');
+  // Each return to the app schedules it again, as Android's alarm settings may have changed too.
   useEffect(() => {
     if (permission !== 'granted' || deliveryTime === undefined || body === null) return;
     if (deliveryTime < Date.now() + MIN_LEAD_TIME_MS) return;
@@ -43,5 +44,5 @@ export function useTurnaroundReminder(turnaround: Turnaround | null): void {
       deliveryTime,
       channelName,
     });
-  }, [permission, deliveryTime, title, body, channelName, scheduleNotification]);
+  }, [isForeground, permission, deliveryTime, title, body, channelName, scheduleNotification]);
 }

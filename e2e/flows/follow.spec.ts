@@ -17,5 +17,5 @@ test('a followed trail counts down, and offers the way to its start', async ({ a
   await expect(page.getByText(/^2\.\d\skm$/).first()).toBeVisible();
 
   await page.getByRole('button', { name: 'Way to start' }).click();
-  await expect(page.getByText('Back to Haukkalampi parking')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Haukkalampi parking' })).toBeVisible();
 });

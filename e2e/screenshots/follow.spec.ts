@@ -15,9 +15,9 @@ test('following a trail', async ({ app, page }) => {
   }
 
   /** Returns to the app at `time` on a December day, at `position`. */
-  async function moveHiker(time: string, position: LatLon | null): Promise<void> {
+  async function moveHiker(time: string, position: LatLon | null, day = 21): Promise<void> {
     await app.setFake('appState', { isForeground: false });
-    await page.clock.setSystemTime(`2026-12-21T${time}+02:00`);
+    await page.clock.setSystemTime(`2026-12-${day}T${time}+02:00`);
     await app.setFake('location', { position });
     await app.setFake('appState', { isForeground: true });
     await page.waitForTimeout(500);
@@ -55,4 +55,32 @@ test('following a trail', async ({ app, page }) => {
   await moveHiker('14:40:00', geometry[60]);
   await moveHiker('15:00:00', geometry[0]);
   await app.capture('follow-10-arrived');
+
+  await pressButton('follow:done');
+  await moveHiker('17:00:00', geometry[0]);
+  await app.openSheet({ type: 'trail', trailId: id });
+  await pressButton('follow:follow');
+  await app.capture('follow-11-after-sunset');
+  await app.setFake('notifications', { permission: 'granted', needsExactAlarmAccess: true });
+  await moveHiker('08:30:00', geometry[20], 22);
+  await app.capture('follow-12-before-sunrise');
+  await pressButton('expandSheet');
+  await app.capture('follow-13-inexact-reminder');
+});
+
+test('the trial ends during a walk', async ({ app, page }) => {
+  await app.open({ path: '/pass', time: '2026-12-21T11:30:00+02:00' });
+  await page.getByRole('button', { name: app.translate('pass:startTrial') }).click();
+  await app.setFake('location', { position: geometry[0] });
+  await app.openSheet({ type: 'trail', trailId: id });
+  await page
+    .getByRole('button', { name: app.translate('follow:follow'), exact: true })
+    .dispatchEvent('click');
+  await page.getByText(app.translate('follow:foregroundOnly')).waitFor();
+  await app.setFake('appState', { isForeground: false });
+  await page.clock.setSystemTime('2026-12-21T12:35:00+02:00');
+  await app.setFake('appState', { isForeground: true });
+  await app.capture('follow-14-paused');
+  await page.getByRole('button', { name: app.translate('close'), exact: true }).click();
+  await app.capture('follow-15-paused-banner');
 });

@@ -45,7 +45,8 @@ export function* createReturnPlan(
     const outbound = offsetM <= MAX_NETWORK_OFFSET_M ? search?.measureRouteTo(position) : undefined;
     if (outbound?.status !== 'ok') {
       const retracedPath = slicePath(path, distancesM, distanceM, originDistanceM);
-      return { ...measurePath(retracedPath), path: retracedPath };
+      const way = [{ ...retracedPath[0], lat: position.lat, lon: position.lon }, ...retracedPath];
+      return { ...measurePath(way), path: way };
     }
     return {
       path: [...outbound.geometry].reverse(),

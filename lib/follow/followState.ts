@@ -6,9 +6,18 @@ import type { Poi } from '@/lib/park/types';
 import { findOriginDistanceM, rotateLoop } from './findOrigin';
 import { createFollowedRoute, type FollowedRoute } from './followedRoute';
 import { getRoutePosition } from './getRoutePosition';
-import { isInEndZone } from './hypotheses';
 import type { FollowSession, Progress } from './types';
-import { createProgress, updateProgress, type FollowFix } from './updateProgress';
+import {
+  createProgress,
+  isNearJoinPosition,
+  updateProgress,
+  type FollowFix,
+} from './updateProgress';
+
+/** Faster than a trail runner, so no route is completed at a higher average speed. */
+const MAX_AVERAGE_SPEED_M_PER_S = 4;
+/** Longer than a night at a campsite. An older session was left running after the walk. */
+const MAX_IDLE_DURATION_MS = 24 * 60 * 60 * 1000;
 
 /** A route that is being followed. */
 export interface FollowState {
@@ -34,6 +43,7 @@ export function createFollowState(request: FollowRequest, startTimeMs: number): 
       trailId,
       encodedPath: encodePath(path),
       originDistanceM: null,
+      joinTimeMs: null,
       isReturn,
       keepsScreenOn: false,
     },
@@ -46,33 +56,55 @@ export function restoreFollowState(session: FollowSession, progress: Progress): 
   return { session, route: createFollowedRoute(decodePath(session.encodedPath)), progress };
 }
 
-/** Returns the state after `fix`. The first fix on the route also settles where the walk began. */
-export function applyFix(state: FollowState, fix: FollowFix, pois: readonly Poi[]): FollowState {
-  const { session, route } = state;
-  const progress = updateProgress(route, state.progress, fix);
-  if (progress === state.progress) return state;
-  if (session.originDistanceM !== null || progress.status === 'not_joined') {
-    return { session, route, progress };
-  }
-
+/** Records where and when the walk began, at the first `fix` on the route. */
+function joinRoute(
+  { session, route, progress }: FollowState,
+  fix: FollowFix,
+  pois: readonly Poi[],
+): FollowState {
+  const joinTimeMs = fix.timestampMs;
   const originDistanceM = findOriginDistanceM(pois, route, progress.hypotheses[0], fix);
   if (!route.isLoop || originDistanceM === 0) {
-    return { session: { ...session, originDistanceM }, route, progress };
+    return { session: { ...session, joinTimeMs, originDistanceM }, route, progress };
   }
   // A loop that is joined at another trailhead must also end there.
   const rotatedRoute = createFollowedRoute(rotateLoop(route, originDistanceM));
+  const encodedPath = encodePath(rotatedRoute.path);
   return {
-    session: { ...session, encodedPath: encodePath(rotatedRoute.path), originDistanceM: 0 },
+    session: { ...session, joinTimeMs, originDistanceM: 0, encodedPath },
     route: rotatedRoute,
     progress: updateProgress(rotatedRoute, createProgress(progress.prefersReversed), fix),
   };
 }
 
-/** False at the start of a route that is not a loop, where only one direction leads anywhere. */
-export function canReverse({ route, progress }: FollowState): boolean {
-  if (route.isLoop || progress.status === 'not_joined') return true;
-  const { distanceM, isReversed } = getRoutePosition(route, progress);
-  return !isInEndZone(route, { distanceM, isReversed: !isReversed });
+/** Returns the state after `fix`, or `state` itself if the fix is ignored. */
+export function applyFix(state: FollowState, fix: FollowFix, pois: readonly Poi[]): FollowState {
+  const { session, route } = state;
+  const progress = updateProgress(route, state.progress, fix);
+  if (progress === state.progress) return state;
+  const updated = { session, route, progress };
+  if (session.joinTimeMs === null) {
+    return progress.status === 'not_joined' ? updated : joinRoute(updated, fix, pois);
+  }
+
+  // A hiker who is back too soon set off the wrong way or left something in the car.
+  const elapsedS = (fix.timestampMs - session.joinTimeMs) / 1000;
+  const isPrematureArrival =
+    progress.status === 'arrived' &&
+    elapsedS < route.lengthM / MAX_AVERAGE_SPEED_M_PER_S &&
+    isNearJoinPosition(route, progress, fix);
+  if (!isPrematureArrival) return updated;
+  const restarted = updateProgress(route, createProgress(progress.prefersReversed), fix);
+  return { session, route, progress: restarted };
+}
+
+/** True if the hiker has not been on the route for so long that the walk must be over. */
+export function isExpired(
+  { session, progress }: Pick<FollowState, 'session' | 'progress'>,
+  nowMs: number,
+): boolean {
+  const lastActiveTimeMs = progress.hypotheses[0]?.timestampMs ?? session.startTimeMs;
+  return nowMs - lastActiveTimeMs > MAX_IDLE_DURATION_MS;
 }
 
 /** Returns the state with the opposite direction of travel, from where the hiker is. */
@@ -86,4 +118,11 @@ export function reverseDirection({ session, route, progress }: FollowState): Fol
   const fix = { ...position, accuracyM: null, timestampMs: progress.hypotheses[0].timestampMs };
   const { status } = progress;
   return { session, route, progress: { ...updateProgress(route, reversed, fix), status } };
+}
+
+/** False just past the start of a route, where the other direction would end at once. */
+export function canReverse(state: FollowState): boolean {
+  const { route, progress } = state;
+  const { isReversed } = getRoutePosition(route, reverseDirection(state).progress);
+  return isReversed !== getRoutePosition(route, progress).isReversed;
 }

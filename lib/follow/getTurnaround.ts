@@ -1,4 +1,5 @@
 import { getSunset } from '@/lib/daylight/getSunset';
+import { getSunTimes } from '@/lib/daylight/getSunTimes';
 import { getCoordinateAtDistance } from '@/lib/geo/linearReferencing';
 import type { LatLon } from '@/lib/geo/types';
 
@@ -7,9 +8,15 @@ import type { FollowState } from './followState';
 import { getRoutePosition } from './getRoutePosition';
 import { getTurnaroundTime } from './getTurnaroundTime';
 
+/** Closer than this, the start is in sight. */
+const MAX_AT_START_DISTANCE_M = 50;
+
 export interface Turnaround {
-  status: 'upcoming' | 'due' | 'after_sunset';
+  status: 'before_sunrise' | 'upcoming' | 'due' | 'after_sunset';
+  /** True if there is no way back to walk. */
+  isAtStart: boolean;
   timeMs: number;
+  sunriseMs: number;
   sunsetMs: number;
   wayToStart: WayToStart;
 }
@@ -26,23 +33,40 @@ export function findWayToStart(
   return plan.findWayToStart(isOffRoute ? position : matchedPosition, distanceM);
 }
 
+/** Returns null while the last position is from an earlier day, as the walk may be over. */
 export function getTurnaround(
   { session, route, progress }: FollowState,
   plan: ReturnPlan,
   wayToStart: WayToStart,
   paceKmh: number,
   nowMs: number,
-): Turnaround {
-  const date = new Date(nowMs);
-  const sunsetMs = getSunset(date).getTime();
+): Turnaround | null {
+  const { sunrise, sunset } = getSunTimes(new Date(nowMs));
+  const sunriseMs = sunrise.getTime();
+  const sunsetMs = sunset.getTime();
+  const positionTimeMs = progress.timestampMs ?? session.startTimeMs;
+  if (getSunset(new Date(positionTimeMs)) < sunset) return null;
+
   const timeMs = getTurnaroundTime({
     samples: plan.samples,
     position: getRoutePosition(route, progress),
-    positionTimeMs: progress.timestampMs ?? session.startTimeMs,
+    positionTimeMs,
     wayToStart,
     paceKmh,
-    date,
+    sunsetMs,
   }).getTime();
-  const status = nowMs >= sunsetMs ? 'after_sunset' : nowMs >= timeMs ? 'due' : 'upcoming';
-  return { status, timeMs, sunsetMs, wayToStart };
+
+  function getStatus(): Turnaround['status'] {
+    if (nowMs >= sunsetMs) return 'after_sunset';
+    if (nowMs >= timeMs) return 'due';
+    return nowMs < sunriseMs ? 'before_sunrise' : 'upcoming';
+  }
+
+  const isAtStart = wayToStart.distanceM < MAX_AT_START_DISTANCE_M;
+  return { status: getStatus(), isAtStart, timeMs, sunriseMs, sunsetMs, wayToStart };
+}
+
+/** True once the turnaround time has passed. */
+export function isTurnaroundOverdue({ status }: Turnaround): boolean {
+  return status === 'due' || status === 'after_sunset';
 }

@@ -1,7 +1,6 @@
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { getDurationWithBreaksMs } from '@/lib/daylight/getLatestStart';
-import { getSunset } from '@/lib/daylight/getSunset';
 import { estimateMovingMinutes } from '@/lib/estimates/estimateMovingMinutes';
 import type { PathMetrics } from '@/lib/geo/types';
 
@@ -17,8 +16,7 @@ export interface TurnaroundInput {
   positionTimeMs: number;
   wayToStart: PathMetrics;
   paceKmh: number;
-  /** Selects the day's sunset. */
-  date: Date;
+  sunsetMs: number;
 }
 
 /**
@@ -28,8 +26,7 @@ export interface TurnaroundInput {
  * It is the first moment at which any point within reach, at full pace, is past its own deadline.
  */
 export function getTurnaroundTime(input: TurnaroundInput): Date {
-  const { samples, position, positionTimeMs, wayToStart, paceKmh, date } = input;
-  const sunsetMs = getSunset(date).getTime();
+  const { samples, position, positionTimeMs, wayToStart, paceKmh, sunsetMs } = input;
   const getDeadlineMs = (way: PathMetrics): number =>
     sunsetMs - getDurationWithBreaksMs(estimateMovingMinutes(way, paceKmh));
   const samplesAhead = position.isReversed

@@ -34,7 +34,7 @@ export function getProgressM({ lengthM }: FollowedRoute, position: RoutePosition
   return position.isReversed ? lengthM - position.distanceM : position.distanceM;
 }
 
-export function isInEndZone(route: FollowedRoute, position: RoutePosition): boolean {
+function isInEndZone(route: FollowedRoute, position: RoutePosition): boolean {
   const remainingM = route.lengthM - getProgressM(route, position);
   return remainingM < Math.min(END_ZONE_LENGTH_M, route.lengthM / 4);
 }

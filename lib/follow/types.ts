@@ -37,6 +37,8 @@ export const followSessionSchema = z.object({
   encodedPath: z.string().min(1),
   /** Where along the path the walk began. Null until the hiker reaches the route. */
   originDistanceM: z.number().nullable(),
+  /** When the hiker reached the route. Null until then. */
+  joinTimeMs: z.number().nullable(),
   /** True if the path is itself the way back to the start of an earlier walk. */
   isReturn: z.boolean(),
   keepsScreenOn: z.boolean(),

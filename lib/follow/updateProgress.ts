@@ -1,4 +1,5 @@
 import { getDistanceM } from '@/lib/geo/getDistanceM';
+import type { LatLon } from '@/lib/geo/types';
 import type { LocationFix } from '@/lib/location/types';
 
 import { findRoutePasses, type FollowedRoute, type RoutePass } from './followedRoute';
@@ -30,6 +31,16 @@ export function createProgress(prefersReversed = false): Progress {
   };
 }
 
+/** True if `position` is near where the hiker reached the route, or if they have not reached it. */
+export function isNearJoinPosition(
+  route: FollowedRoute,
+  { joinPosition }: Progress,
+  position: LatLon,
+): boolean {
+  const radiusM = Math.min(UNDERWAY_DISTANCE_M, route.lengthM / 8);
+  return joinPosition === null || getDistanceM(joinPosition, position) <= radiusM;
+}
+
 function matchFix(
   route: FollowedRoute,
   progress: Progress,
@@ -37,8 +48,7 @@ function matchFix(
   passes: readonly RoutePass[],
 ): Progress {
   const joinPosition = progress.joinPosition ?? { lat: fix.lat, lon: fix.lon };
-  const underwayDistanceM = Math.min(UNDERWAY_DISTANCE_M, route.lengthM / 8);
-  if (progress.isUnderway || getDistanceM(joinPosition, fix) > underwayDistanceM) {
+  if (progress.isUnderway || !isNearJoinPosition(route, progress, fix)) {
     const hypotheses = advanceHypotheses(progress.hypotheses, passes, fix.timestampMs);
     const isUnderway = progress.isUnderway || !hypotheses[0].hasSkippedFix;
     return { ...progress, hypotheses, isUnderway };
@@ -72,8 +82,8 @@ function hasArrived(route: FollowedRoute, { hypotheses, isUnderway }: Progress):
 
 /** Returns the progress after `fix`, or `progress` itself if the fix says nothing new. */
 export function updateProgress(route: FollowedRoute, progress: Progress, fix: FollowFix): Progress {
-  if (progress.status === 'arrived' || (fix.accuracyM ?? 0) > MAX_ON_ROUTE_OFFSET_M)
-    return progress;
+  const isAccurate = (fix.accuracyM ?? 0) <= MAX_ON_ROUTE_OFFSET_M;
+  if (progress.status === 'arrived' || !isAccurate) return progress;
 
   const passes = findRoutePasses(route, fix, MAX_ON_ROUTE_OFFSET_M);
   const offsetM = Math.min(...passes.map((pass) => pass.offsetM));

@@ -19,4 +19,7 @@ export interface NotificationService {
   scheduleNotification(notification: LocalNotification): Promise<void>;
   /** Does nothing if `id` is not pending. */
   cancelNotification(id: string): Promise<void>;
+  /** True if delivery can be late until the user allows exact alarms, which cannot be queried. */
+  needsExactAlarmAccess(): boolean;
+  openExactAlarmSettings(): Promise<void>;
 }

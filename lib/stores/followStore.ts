@@ -2,6 +2,7 @@ import type { ReturnPlan } from '@/lib/follow/createReturnPlan';
 import {
   applyFix,
   createFollowState,
+  isExpired,
   restoreFollowState,
   reverseDirection,
   type FollowRequest,
@@ -13,9 +14,6 @@ import { loadParkData } from '@/lib/park/loadParkData';
 import type { Services } from '@/lib/services/Services';
 
 import { defineStore } from './defineStore';
-
-/** Longer than a night at a campsite. An older session was left running after the walk. */
-const MAX_IDLE_DURATION_MS = 24 * 60 * 60 * 1000;
 
 interface FollowStoreState {
   /** Null while nothing is followed. */
@@ -29,6 +27,8 @@ interface FollowStoreState {
   /** Brings back a state that `startFollowing` or `stopFollowing` replaced. */
   resumeFollowing(state: FollowState): void;
   stopFollowing(): void;
+  /** Stops a walk that was left running, if the app has stayed in memory since. */
+  stopExpiredWalk(): void;
   recordFix(fix: FollowFix): void;
   reverseDirection(): void;
   setKeepsScreenOn(keepsScreenOn: boolean): void;
@@ -43,8 +43,7 @@ async function readStoredState(services: Services): Promise<FollowState | null> 
   if (!session) return null;
   const isSameSession = stored?.sessionStartTimeMs === session.startTimeMs;
   const progress = isSameSession ? stored.progress : createProgress();
-  const idleDurationMs = Date.now() - (progress.timestampMs ?? session.startTimeMs);
-  if (progress.status === 'arrived' || idleDurationMs > MAX_IDLE_DURATION_MS) return null;
+  if (progress.status === 'arrived' || isExpired({ session, progress }, Date.now())) return null;
   return restoreFollowState(session, progress);
 }
 
@@ -84,6 +83,10 @@ export const followStore = defineStore<FollowStoreState>((set, get, services) =>
     },
     resumeFollowing: setCurrent,
     stopFollowing: () => setCurrent(null),
+    stopExpiredWalk() {
+      const { current } = get();
+      if (current && isExpired(current, Date.now())) setCurrent(null);
+    },
     recordFix: (fix) => updateCurrent((current) => applyFix(current, fix, loadParkData().pois)),
     reverseDirection: () => updateCurrent(reverseDirection),
     setKeepsScreenOn: (keepsScreenOn) =>

@@ -44,3 +44,10 @@ export const notificationStore = defineStore<NotificationState>((set, _get, { no
     cancelNotification: (id) => enqueueOperation(() => notifications.cancelNotification(id)),
   };
 });
+
+export function selectIsUnableToNotify({
+  permission,
+  hasSchedulingFailed,
+}: NotificationState): boolean {
+  return permission === 'granted' ? hasSchedulingFailed : permission !== null;
+}

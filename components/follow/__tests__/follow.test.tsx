@@ -4,6 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { createFakeServices } from '@/dev/createFakeServices';
 import type { FakeNotificationsState } from '@/dev/notifications.fake';
+import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { offsetPosition } from '@/dev/testing/simulateWalk';
 import { getSunset } from '@/lib/daylight/getSunset';
@@ -37,13 +38,13 @@ async function setForeground({ services }: App, isForeground: boolean): Promise<
 
 async function startWalk(
   notifications: Partial<FakeNotificationsState> = {},
-  hasPass = true,
+  { hasPass = true, time = WINTER_NOON } = {},
 ): Promise<App> {
   const services = createFakeServices();
   services.location.controls.setState({ position: trail.geometry[0] });
   services.notifications.controls.setState(notifications);
   const app = await renderApp({ services, hasPass });
-  jest.setSystemTime(WINTER_NOON);
+  jest.setSystemTime(time);
   await app.openSheet({ type: 'trail', trailId: trail.id });
   await pressButton('Follow');
   await advanceTime(100);
@@ -58,11 +59,16 @@ async function walkTo(app: App, distanceM: number, minutes = 20): Promise<void> 
   await setForeground(app, true);
 }
 
-async function leaveRoute({ services }: App): Promise<void> {
+async function leaveRoute({ services }: App, fixCount = 6): Promise<void> {
   act(() =>
     services.location.controls.setState({ position: offsetPosition(trail.geometry[0], 400, 0) }),
   );
-  for (let fixCount = 0; fixCount < 6; fixCount++) await advanceTime(10_000);
+  for (let index = 0; index < fixCount; index++) await advanceTime(10_000);
+}
+
+async function endPass({ services }: App): Promise<void> {
+  act(() => entitlementStore.getStore(services).setState({ entitlement: INITIAL_ENTITLEMENT }));
+  await advanceTime(100);
 }
 
 function getPendingNotifications({ services }: App) {
@@ -70,7 +76,7 @@ function getPendingNotifications({ services }: App) {
 }
 
 test('without the pass, Follow opens Pass', async () => {
-  expect((await startWalk({}, false)).getPathname()).toBe('/pass');
+  expect((await startWalk({}, { hasPass: false })).getPathname()).toBe('/pass');
 });
 
 test('the sheet says that following runs while the app is open', async () => {
@@ -87,7 +93,7 @@ test('the distance left falls as the hiker advances', async () => {
 
 test('the next place is the first one ahead', async () => {
   await walkTo(await startWalk(), 2900, 50);
-  expect(screen.getByRole('button', { name: /Mustalampi.*Next place/ })).toBeOnTheScreen();
+  expect(screen.getByText(/^Next: Mustalampi/)).toBeOnTheScreen();
 });
 
 test('the direction can be reversed', async () => {
@@ -107,12 +113,7 @@ test('a sustained wrong turn plays one haptic and shows the way back', async () 
 test('a wrong turn shows over another sheet', async () => {
   const app = await startWalk();
   await app.openSheet({ type: 'legend' });
-  act(() =>
-    app.services.location.controls.setState({
-      position: offsetPosition(trail.geometry[0], 400, 0),
-    }),
-  );
-  for (let fixCount = 0; fixCount < 3; fixCount++) await advanceTime(10_000);
+  await leaveRoute(app, 3);
   expect(screen.getByText('You have left the route')).toBeOnTheScreen();
 });
 
@@ -123,6 +124,41 @@ test('a walk that was left running for days is not resumed', async () => {
   expect(screen.queryByRole('button', { name: /Haukankierros/ })).toBeNull();
   expect(getPendingNotifications(app)).toEqual([]);
 });
+
+test('a walk that was left running for days ends when the app returns to the foreground', async () => {
+  const app = await startWalk();
+  await setForeground(app, false);
+  app.services.location.controls.setState({ position: null });
+  jest.setSystemTime(Date.now() + 2 * 24 * 3_600_000);
+  await setForeground(app, true);
+  expect(screen.queryByText('Haukankierros')).toBeNull();
+});
+
+test.each([
+  ['15:12', 'The sun sets at 15:13'],
+  ['17:00', 'The sun set at 15:13'],
+])('a December start at %s advises a light, not turning back', async (time, expectedTitle) => {
+  await startWalk({}, { time: new Date(`2026-12-21T${time}:00+02:00`) });
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByText('If you set off now, take a light.')).toBeOnTheScreen();
+});
+
+test('the banner still warns after sunset', async () => {
+  await walkTo(await startWalk(), 1500, 210);
+  await pressButton('Hide panel and continue');
+  expect(screen.getByText('The sun set at 15:13')).toBeOnTheScreen();
+});
+
+test.each(['sheet', 'banner'])(
+  'the %s keeps the route on the map when the pass ends',
+  async (view) => {
+    const app = await startWalk();
+    if (view === 'banner') await pressButton('Hide panel and continue');
+    await endPass(app);
+    expect(screen.getByText('Following is paused')).toBeOnTheScreen();
+    expect(app.services.map.getFeatures('routes')).toHaveLength(1);
+  },
+);
 
 test('the walk and its progress survive a restart', async () => {
   const app = await startWalk();
@@ -191,13 +227,32 @@ describe('the turn-back reminder', () => {
 
   test('stays scheduled when the pass ends during the walk', async () => {
     const app = await startWalk();
-    await pressButton('Hide panel and continue');
-    act(() =>
-      entitlementStore.getStore(app.services).setState({ entitlement: INITIAL_ENTITLEMENT }),
-    );
-    await advanceTime(100);
-    expect(screen.getByText('Following is paused')).toBeOnTheScreen();
+    await endPass(app);
     expect(getPendingNotifications(app)).toHaveLength(1);
+  });
+
+  test('is cancelled for a hiker who has gone home without ending the walk', async () => {
+    const app = await startWalk();
+    act(() => app.services.location.controls.setState({ position: HELSINKI_CENTRE }));
+    await advanceTime(10_000);
+    expect(getPendingNotifications(app)).toEqual([]);
+  });
+
+  test('is not scheduled again by a restart the next morning', async () => {
+    const app = await startWalk();
+    app.services.location.controls.setState({ position: null });
+    app.services.notifications.controls.setState({ pendingNotifications: [] });
+    jest.setSystemTime(new Date('2026-12-22T10:00:00+02:00'));
+    await app.restart();
+    await advanceTime(1000);
+    expect(screen.getByRole('button', { name: /Haukankierros/ })).toBeOnTheScreen();
+    expect(getPendingNotifications(app)).toEqual([]);
+  });
+
+  test("points to Android's alarm setting where it can come late", async () => {
+    const app = await startWalk({ needsExactAlarmAccess: true });
+    await pressButton('Open settings');
+    expect(app.services.notifications.controls.getState().exactAlarmSettingsOpenCount).toBe(1);
   });
 
   test('says so when the system refuses it', async () => {
@@ -210,7 +265,7 @@ describe('the turn-back reminder', () => {
     await walkTo(app, 1500, 170);
     expect(screen.getByText('Time to head back')).toBeOnTheScreen();
     await pressButton('Way to start');
-    expect(screen.getByText('Back to Haukkalampi parking')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Haukkalampi parking' })).toBeOnTheScreen();
     expect(getPendingNotifications(app)).toEqual([]);
   });
 });

@@ -166,18 +166,14 @@ describe('direction', () => {
     expect(getStateProgressM(reversed)).toBeLessThan(10);
   });
 
-  test('a route that is not a loop cannot be reversed at its start', () => {
-    expect(
-      canReverse(
-        replayFixes(
-          LINE,
-          walkOffsets([
-            [0, 0],
-            [50, 0],
-          ]),
-        ).state,
-      ),
-    ).toBe(false);
+  test.each([
+    ['a line at its start', LINE, 0, false],
+    ['a line halfway', LINE, 80, true],
+    ['a loop at its start', SQUARE, 0, true],
+    ['a loop just past its start', SQUARE, 12, false],
+  ])('whether %s can be reversed', (_, path, fixIndex, expected) => {
+    const { state } = replayFixes(path, simulateWalk(path).slice(0, fixIndex + 1));
+    expect(canReverse(state)).toBe(expected);
   });
 });
 

@@ -48,7 +48,7 @@ describe('the turnaround time', () => {
   test('is a third of the way to sunset on a straight walk, as the way back may take twice as long', async () => {
     const { getTurnaroundAt } = await planWalk(emptyEngine, LINE);
     const startMs = SUNSET_MS - 180 * MINUTE_MS;
-    const minutes = (getTurnaroundAt(LINE[0], startMs).timeMs - startMs) / MINUTE_MS;
+    const minutes = (getTurnaroundAt(LINE[0], startMs)!.timeMs - startMs) / MINUTE_MS;
     expect(minutes).toBeGreaterThan(50);
     expect(minutes).toBeLessThanOrEqual(60);
   });
@@ -62,7 +62,7 @@ describe('the turnaround time', () => {
         fc.double({ min: 0, max: 0.75, noNaN: true }),
         (daylightMinutes, paceFraction) => {
           const startMs = SUNSET_MS - daylightMinutes * MINUTE_MS;
-          const { timeMs } = getTurnaroundAt(geometry[0], startMs);
+          const { timeMs } = getTurnaroundAt(geometry[0], startMs)!;
           const walkedMinutes = (Math.max(timeMs - startMs, 0) / MINUTE_MS) * paceFraction;
           const fix = fixes[Math.min(Math.floor(walkedMinutes), fixes.length - 1)];
           const wayBackMinutes = estimateMovingMinutes(
@@ -83,8 +83,21 @@ describe('the turnaround time', () => {
   ])('%i minutes before sunset, without a new fix, is %s', async (minutes, status) => {
     const { getTurnaroundAt } = await planWalk(emptyEngine, LINE);
     expect(
-      getTurnaroundAt(LINE[0], SUNSET_MS - 120 * MINUTE_MS, SUNSET_MS - minutes * MINUTE_MS).status,
+      getTurnaroundAt(LINE[0], SUNSET_MS - 120 * MINUTE_MS, SUNSET_MS - minutes * MINUTE_MS)
+        ?.status,
     ).toBe(status);
+  });
+
+  test('is before sunrise for a hiker who is still out after midnight', async () => {
+    const { getTurnaroundAt } = await planWalk(emptyEngine, LINE);
+    const timestampMs = Date.parse('2026-12-22T00:10:00+02:00');
+    expect(getTurnaroundAt(LINE[0], timestampMs)?.status).toBe('before_sunrise');
+  });
+
+  test("is unknown while the last position is yesterday's", async () => {
+    const { getTurnaroundAt } = await planWalk(emptyEngine, LINE);
+    const nextMorningMs = Date.parse('2026-12-22T10:00:00+02:00');
+    expect(getTurnaroundAt(LINE[0], SUNSET_MS, nextMorningMs)).toBeNull();
   });
 });
 
@@ -104,6 +117,12 @@ describe('the way to the start', () => {
     const { path, distanceM } = plan.findWayToStart(offsetPosition(LINE[0], 700, 0), 700);
     expect(distanceM).toBeCloseTo(700, 0);
     expect(path[path.length - 1]).toEqual(LINE[0]);
+  });
+
+  test('includes the way to the route for a hiker who has strayed from all trails', async () => {
+    const { plan } = await planWalk(emptyEngine, LINE);
+    const { distanceM } = plan.findWayToStart(offsetPosition(LINE[0], 700, 400), 700);
+    expect(distanceM).toBeCloseTo(1100, 0);
   });
 });
 

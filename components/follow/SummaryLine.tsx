@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { SPACING } from '@/lib/theme/layout';
+import { useTheme } from '@/lib/theme/useTheme';
+
+interface SummaryLineProps {
+  icon: IconName;
+  text: string;
+  value?: string;
+  isWarning?: boolean;
+}
+
+/** A fact on one line, which takes less of the map than a `Note`. */
+export function SummaryLine({ icon, text, value, isWarning }: SummaryLineProps): ReactElement {
+  const { colors } = useTheme();
+  const secondaryColor = isWarning ? 'warningText' : 'textSecondary';
+  return (
+    <View accessible style={styles.line}>
+      <Icon name={icon} size={18} color={colors[secondaryColor]} />
+      <AppText variant="supportStrong" style={styles.text}>
+        {text}
+      </AppText>
+      {value ? (
+        <AppText variant="support" color={secondaryColor} style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
+  value: { maxWidth: '40%', textAlign: 'right' },
+});

@@ -1,0 +1,12 @@
+import { isFarFromPark } from '@/lib/location/getDistanceToParkM';
+import { selectPreciseFix } from '@/lib/location/locationSelectors';
+import { locationStore } from '@/lib/stores/locationStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
+
+/** Returns true if the latest fix, however old, is beyond the map. */
+export function useIsFarFromPark(): boolean {
+  return useAppStore(locationStore, (state) => {
+    const fix = selectPreciseFix(state);
+    return fix !== null && isFarFromPark(fix);
+  });
+}
