@@ -1,3 +1,5 @@
+import { useEffect, useMemo } from 'react';
+
 import { usePark } from '@/components/ui/usePark';
 import { loadParkData } from '@/lib/park/loadParkData';
 import type { ParkData } from '@/lib/park/types';
@@ -13,7 +15,16 @@ function getSearchIndex(park: ParkData): SearchIndex {
   return searchIndex;
 }
 
-/** Returns the index for the current language, which is built once, on first use. */
+/** Returns the index for the current language. It is built once, after the first render. */
 export function useSearchIndex(): SearchIndex {
-  return getSearchIndex(usePark());
+  const park = usePark();
+  useEffect(() => {
+    // A task of its own delays neither the screen's first frame nor the first keystroke.
+    const timer = setTimeout(() => getSearchIndex(park));
+    return () => clearTimeout(timer);
+  }, [park]);
+  return useMemo(
+    () => ({ searchRecords: (query) => getSearchIndex(park).searchRecords(query) }),
+    [park],
+  );
 }

@@ -1,7 +1,7 @@
 import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import type { Poi, Trail } from '@/lib/park/types';
 
-import { getPoiKeywords, getTrailKeywords } from './searchKeywords';
+import { getPoiKeywordGroups, getTrailKeywordGroups } from './searchKeywords';
 import { tokenizeText } from './tokenizeText';
 import type { SearchablePark, SearchDocument, SearchRecord } from './types';
 
@@ -9,24 +9,34 @@ export function toTrailRecord(trail: Trail): SearchRecord {
   return { type: 'trail', id: trail.id, name: trail.name, trail };
 }
 
-/** Orders the records so that marked trails precede POIs and unmarked paths come last. */
+function toTrailDocument(trail: Trail): SearchDocument {
+  const nameWords = tokenizeText(trail.name);
+  return {
+    record: toTrailRecord(trail),
+    joinedName: nameWords.join(''),
+    nameWords,
+    keywordGroups: getTrailKeywordGroups(trail),
+  };
+}
+
+function toPoiDocument(poi: Poi, signName = ''): SearchDocument {
+  const displayedWords = tokenizeText(poi.name);
+  return {
+    record: { type: 'poi', id: poi.id, name: poi.name, poi },
+    joinedName: displayedWords.join(''),
+    nameWords: [...displayedWords, ...tokenizeText(`${poi.id} ${signName}`)],
+    keywordGroups: getPoiKeywordGroups(poi),
+  };
+}
+
+/** Orders the documents by usefulness: marked trails, POIs by rank, then unmarked paths. */
 export function createSearchDocuments(park: SearchablePark, signPois: Poi[]): SearchDocument[] {
   const signNames = new Map(signPois.map(({ id, name }) => [id, name]));
-  const records = [
-    ...park.trails.filter(isMarkedTrail).map(toTrailRecord),
+  return [
+    ...park.trails.filter(isMarkedTrail).map(toTrailDocument),
     ...[...park.pois]
       .sort((first, second) => first.rank - second.rank)
-      .map((poi): SearchRecord => ({ type: 'poi', id: poi.id, name: poi.name, poi })),
-    ...park.trails.filter((trail) => !isMarkedTrail(trail)).map(toTrailRecord),
+      .map((poi) => toPoiDocument(poi, signNames.get(poi.id))),
+    ...park.trails.filter((trail) => !isMarkedTrail(trail)).map(toTrailDocument),
   ];
-  return records.map((record, id) => ({
-    id,
-    record,
-    displayName: tokenizeText(record.name).join(' '),
-    names:
-      record.type === 'poi'
-        ? `${record.name} ${record.id} ${signNames.get(record.id) ?? ''}`
-        : record.name,
-    keywords: record.type === 'poi' ? getPoiKeywords(record.poi) : getTrailKeywords(record.trail),
-  }));
 }

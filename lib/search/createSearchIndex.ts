@@ -1,10 +1,9 @@
-import MiniSearch, { type SearchResult } from 'minisearch';
-
 import type { Poi } from '@/lib/park/types';
 
 import { createSearchDocuments } from './createSearchDocuments';
+import { createWordIndex } from './createWordIndex';
 import { tokenizeText } from './tokenizeText';
-import type { SearchablePark, SearchDocument, SearchRecord } from './types';
+import type { SearchablePark, SearchRecord } from './types';
 
 export interface SearchIndex {
   /** Returns the records that match every word of `query`, best first. */
@@ -12,59 +11,58 @@ export interface SearchIndex {
 }
 
 /** The kinds of match, best first. */
-const MATCH_TIERS = { wholeName: 0, nameStart: 1, nameWords: 2, keywords: 3, typo: 4 };
-/** The shortest terms that one edit, and two edits (such as swapped letters), leave recognisable. */
-const MIN_ONE_EDIT_TERM_LENGTH = 5;
-const MIN_TWO_EDIT_TERM_LENGTH = 7;
-
-function getMaxEditDistance(term: string): number {
-  if (term.length < MIN_ONE_EDIT_TERM_LENGTH) return 0;
-  return term.length < MIN_TWO_EDIT_TERM_LENGTH ? 1 : 2;
-}
-
-function getMatchTier(
-  result: SearchResult,
-  document: SearchDocument,
-  queryTerms: string[],
-): number {
-  const query = queryTerms.join(' ');
-  if (document.displayName === query) return MATCH_TIERS.wholeName;
-  if (document.displayName.startsWith(query)) return MATCH_TIERS.nameStart;
-  const isPrefixOfAny = (terms: string[]): boolean =>
-    queryTerms.every((queryTerm) => terms.some((term) => term.startsWith(queryTerm)));
-  const nameTerms = result.terms.filter((term) => result.match[term].includes('names'));
-  if (isPrefixOfAny(nameTerms)) return MATCH_TIERS.nameWords;
-  return isPrefixOfAny(result.terms) ? MATCH_TIERS.keywords : MATCH_TIERS.typo;
-}
+const MATCH_TIERS = { wholeName: 0, nameStart: 1, nameWord: 2, keyword: 3, typo: 4, none: 5 };
 
 /** Indexes the trails and POIs of `park`. `signPois` are the same POIs with their Finnish names. */
 export function createSearchIndex(park: SearchablePark, signPois: Poi[] = []): SearchIndex {
   const documents = createSearchDocuments(park, signPois);
-  const index = new MiniSearch<SearchDocument>({
-    fields: ['names', 'keywords'],
-    tokenize: (text) => [...new Set(tokenizeText(text))],
-    processTerm: (term) => term,
-    searchOptions: { prefix: true, combineWith: 'AND' },
-  });
-  index.addAll(documents);
+  const names = createWordIndex(documents.map(({ nameWords }) => nameWords));
+  const keywords = createWordIndex(documents.map(({ keywordGroups }) => keywordGroups));
 
-  /** Allows two edits only if one finds nothing, since many lake names are two edits apart. */
-  function findMatches(query: string): SearchResult[] {
-    const results = index.search(query, { fuzzy: (term) => Math.min(getMaxEditDistance(term), 1) });
-    return results.length > 0 ? results : index.search(query, { fuzzy: getMaxEditDistance });
+  /** Widens the search only while nothing matches, since many lake names are two edits apart. */
+  function findTypoMatches(term: string, isKnownPrefix: boolean): number[] {
+    const wordIndexes = [names, keywords];
+    const oneEditMatches = wordIndexes.flatMap((index) => index.findByOneEdit(term));
+    if (isKnownPrefix) return oneEditMatches;
+    const matches = oneEditMatches.concat(
+      wordIndexes.flatMap((index) => index.findByMistypedPrefix(term)),
+    );
+    return matches.length > 0
+      ? matches
+      : wordIndexes.flatMap((index) => index.findByTwoEdits(term));
+  }
+
+  /** Returns the best tier at which each document matches `term`. */
+  function getTermTiers(term: string): number[] {
+    const nameMatches = names.findByPrefix(term);
+    const keywordMatches = keywords.findByPrefix(term);
+    const typoMatches = findTypoMatches(term, nameMatches.length + keywordMatches.length > 0);
+    const tiers = new Array<number>(documents.length).fill(MATCH_TIERS.none);
+    for (const index of typoMatches) tiers[index] = MATCH_TIERS.typo;
+    for (const index of keywordMatches) tiers[index] = MATCH_TIERS.keyword;
+    for (const index of nameMatches) tiers[index] = MATCH_TIERS.nameWord;
+    return tiers;
   }
 
   return {
     searchRecords(query) {
-      const queryTerms = tokenizeText(query);
-      // Within a tier, document order (usefulness) ranks better than MiniSearch's term rarity.
-      return findMatches(query)
-        .map((result) => ({
-          id: result.id,
-          tier: getMatchTier(result, documents[result.id], queryTerms),
-        }))
-        .sort((first, second) => first.tier - second.tier || first.id - second.id)
-        .map(({ id }) => documents[id].record);
+      const terms = tokenizeText(query);
+      if (terms.length === 0) return [];
+      const joinedQuery = terms.join('');
+      const tiersByTerm = terms.map(getTermTiers);
+
+      function getTier(index: number): number {
+        const { joinedName } = documents[index];
+        if (joinedName === joinedQuery) return MATCH_TIERS.wholeName;
+        if (joinedName.startsWith(joinedQuery)) return MATCH_TIERS.nameStart;
+        return Math.max(...tiersByTerm.map((tiers) => tiers[index]));
+      }
+
+      return documents
+        .map((_, index) => ({ index, tier: getTier(index) }))
+        .filter(({ tier }) => tier !== MATCH_TIERS.none)
+        .sort((first, second) => first.tier - second.tier || first.index - second.index)
+        .map(({ index }) => documents[index].record);
     },
   };
 }

@@ -7,12 +7,11 @@ export type SearchRecord =
 export type SearchablePark = Pick<ParkData, 'trails' | 'pois'>;
 
 export interface SearchDocument {
-  /** The document's index in the list of documents. */
-  id: number;
   record: SearchRecord;
-  /** The normalized words of the displayed name. */
-  displayName: string;
-  /** Every name of the record: displayed, on the signs, and uninflected in its id. */
-  names: string;
-  keywords: string;
+  /** The words of the displayed name without separators, so that "isoholma" finds Iso-Holma. */
+  joinedName: string;
+  /** The words of every name: displayed, on the signs, and uninflected in the id. */
+  nameWords: string[];
+  /** Space-separated keywords. Many documents share each entry. */
+  keywordGroups: string[];
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { i18n } from '@/lib/i18n/i18n';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { loadParkData } from '@/lib/park/loadParkData';
 
@@ -26,6 +27,24 @@ test.each([
   ['korpinkeirros', 'Korpinkierros'],
   ['katila', 'Kattila'],
 ])('forgives the typo in "%s"', (query, expectedName) => {
+  expect(searchRecords(query)[0].name).toContain(expectedName);
+});
+
+test.each([
+  ['a missing', 'haukal', 'haukkalampi-parking'],
+  ['a missing', 'kati', 'kattila-parking'],
+  ['an extra', 'mustall', 'mustalampi-campfire'],
+  ['a wrong', 'sorls', 'sorlampi-parking'],
+  ['a swapped', 'korpinkei', 'korpinkierros'],
+])('forgives %s letter in the unfinished word "%s"', (_description, query, expectedId) => {
+  expect(searchIds(query)).toContain(expectedId);
+});
+
+test.each([
+  ['isoholma', 'Iso-Holma'],
+  ['takalanpolku', 'Takalan polku'],
+  ['haukan kierros', 'Haukankierros'],
+])('ignores the word breaks of "%s"', (query, expectedName) => {
   expect(searchRecords(query)[0].name).toContain(expectedName);
 });
 
@@ -58,8 +77,23 @@ test.each([
     expect(searchIds(query)).toEqual(expect.arrayContaining(expectedIds));
 });
 
-test('finds a POI by a facility', () => {
-  expect(searchIds('drinking water')).toContain('haukkalampi-nature-hut');
+test.each(LANGUAGES)('finds every POI by the %s label of each of its facilities', (language) => {
+  const missedCases = park.pois.flatMap(({ id, facilities }) =>
+    facilities
+      .map((facility) => i18n.t(`pois:facility.${facility}`, { lng: language }))
+      .filter((label) => !searchIds(label).includes(id)),
+  );
+  expect(missedCases).toEqual([]);
+});
+
+test('finds the stops of a bus line', () => {
+  expect(searchIds('bus 244')).toEqual(['siikaniemi-bus-stop']);
+});
+
+test('finds the trails with wheelchair access', () => {
+  const expectedIds = park.trails.filter((trail) => trail.wheelchairAccess).map(({ id }) => id);
+  expect(expectedIds).not.toEqual([]);
+  expect(searchIds('wheelchair')).toEqual(expect.arrayContaining(expectedIds));
 });
 
 test('finds a trail by its marking colour', () => {
@@ -75,7 +109,7 @@ test('finds an inflected Finnish name by its base form', () => {
   expect(records.map(({ name }) => name)).toContain('Haukkalammen pysäköintialue');
 });
 
-test.each(['', '   ', '–', '(*', 'zzzzzz', 'constructor', '__proto__'])(
+test.each(['', '   ', '–', '(*', 'zzzzzz', 'shop', 'constructor', '__proto__'])(
   'finds nothing for "%s"',
   (query) => {
     expect(searchRecords(query)).toEqual([]);
