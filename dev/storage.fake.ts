@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
+import type { KeyValueStorage, StorageEntry } from '@/lib/services/KeyValueStorage';
 
 export interface FakeStorageControls {
   isReadFailing: boolean;
   isWriteFailing: boolean;
+  /** A read that includes one of these keys rejects, as AsyncStorage does for a damaged row. */
+  damagedKeys: string[];
   /** The time that each call takes. A write takes effect when it ends. */
   delayMs: number;
 }
@@ -22,6 +24,7 @@ export function createFakeStorage(backingStorage?: KeyValueStorage): FakeStorage
   const controls = createStore<FakeStorageControls>(() => ({
     isReadFailing: false,
     isWriteFailing: false,
+    damagedKeys: [],
     delayMs: 0,
   }));
 
@@ -35,11 +38,17 @@ export function createFakeStorage(backingStorage?: KeyValueStorage): FakeStorage
     return call();
   }
 
+  async function getItems(keys: readonly string[]): Promise<readonly StorageEntry[]> {
+    const damagedKey = controls.getState().damagedKeys.find((key) => keys.includes(key));
+    if (damagedKey) throw new Error(`getItems rejected because damagedKeys has "${damagedKey}"`);
+    return storage.getItems(keys);
+  }
+
   return {
     controls,
     items,
     getAllKeys: () => simulateCall('isReadFailing', () => storage.getAllKeys()),
-    getItems: (keys) => simulateCall('isReadFailing', () => storage.getItems(keys)),
+    getItems: (keys) => simulateCall('isReadFailing', () => getItems(keys)),
     setItem: (key, value) => simulateCall('isWriteFailing', () => storage.setItem(key, value)),
     removeItem: (key) => simulateCall('isWriteFailing', () => storage.removeItem(key)),
   };

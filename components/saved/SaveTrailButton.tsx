@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { usePark } from '@/components/ui/usePark';
-import { findTrail } from '@/lib/park/findTrail';
+import { getSavedTrailName } from '@/lib/saved/getSavedTrailName';
 import { savedStore } from '@/lib/stores/savedStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
@@ -19,21 +19,20 @@ export function SaveTrailButton({ trailId, variant }: SaveTrailButtonProps): Rea
   const savedTrail = useAppStore(savedStore, ({ trails }) =>
     trails.find((trail) => trail.trailId === trailId),
   );
-  const trailName = findTrail(usePark(), trailId)?.name ?? trailId;
+  const park = usePark();
 
   async function toggleSaved(): Promise<void> {
-    if (savedTrail)
-      return deleteWithUndo({ kind: 'trail', id: trailId, name: savedTrail.name ?? trailName });
-    const { name = trailName } = await editor.addRecord({
-      trailId,
-      savedAt: new Date().toISOString(),
-    });
-    announceSave({ kind: 'trail', id: trailId, name });
+    if (savedTrail) {
+      deleteWithUndo({ kind: 'trail', id: trailId, name: getSavedTrailName(park, savedTrail) });
+      return;
+    }
+    const record = await editor.addRecord({ trailId, savedAt: new Date().toISOString() });
+    announceSave({ kind: 'trail', id: trailId, name: getSavedTrailName(park, record) });
   }
 
   return (
     <BookmarkButton
-      name={trailName}
+      name={getSavedTrailName(park, { trailId })}
       variant={variant}
       isSaved={savedTrail !== undefined}
       toggleSaved={toggleSaved}

@@ -12,7 +12,7 @@ export function useRetryWrites(): () => Promise<void> {
   const showToast = useAppStore(toastStore, (state) => state.showToast);
 
   return useCallback(async () => {
-    const isStored = await retryFailedWrites();
-    showToast({ message: t(isStored ? 'storage.retried' : 'storage.write.write_failed') });
+    const problem = await retryFailedWrites();
+    showToast({ message: t(problem ? `storage.write.${problem}` : 'storage.retried') });
   }, [retryFailedWrites, showToast, t]);
 }

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
+import type { KeyValueStorage, StorageEntry } from '@/lib/services/KeyValueStorage';
 
 import { decodeRecord } from './recordCodec';
 import type { ReadProblem, RecordType, WriteProblem } from './types';
@@ -33,7 +33,7 @@ export function getStorageKey(type: RecordType<unknown>, id?: string): string {
 export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
   /** The storage keys whose content this launch has decoded or written. */
   const knownKeys = new Set<string>();
-  /** The record types whose latest read was rejected. */
+  /** The record types whose latest read was rejected in whole or in part. */
   const unloadedTypes = new Set<string>();
 
   async function listKeys(type: RecordType<unknown>): Promise<string[]> {
@@ -57,29 +57,41 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     return null;
   }
 
+  /** One damaged row rejects its whole batch, so a rejected batch is read again key by key. */
+  async function readEntries(keys: string[]): Promise<readonly StorageEntry[]> {
+    try {
+      return await storage.getItems(keys);
+    } catch {
+      const entries: StorageEntry[] = [];
+      if (keys.length > 1) for (const key of keys) entries.push(...(await readEntries([key])));
+      return entries;
+    }
+  }
+
   return {
     async readRecords<Value>(type: RecordType<Value>) {
+      const keys = await listKeys(type).catch(() => null);
       const result: ReadResult<Value> = { values: [] };
-      try {
-        const keys = await listKeys(type);
-        for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-          const entries = await storage.getItems(keys.slice(index, index + READ_BATCH_SIZE));
-          for (const [storageKey, rawValue] of entries) {
-            const decoded = decodeRecord(type.schema, rawValue ?? '');
-            if (decoded.status === 'ok') {
-              result.values.push(decoded.value);
-              knownKeys.add(storageKey);
-            } else {
-              result.problem = decoded.status;
-            }
+      let readCount = 0;
+      for (let index = 0; keys && index < keys.length; index += READ_BATCH_SIZE) {
+        const entries = await readEntries(keys.slice(index, index + READ_BATCH_SIZE));
+        readCount += entries.length;
+        for (const [storageKey, rawValue] of entries) {
+          const decoded = decodeRecord(type.schema, rawValue ?? '');
+          if (decoded.status === 'ok') {
+            result.values.push(decoded.value);
+            knownKeys.add(storageKey);
+          } else {
+            result.problem = decoded.status;
           }
         }
-        unloadedTypes.delete(type.key);
-      } catch {
-        unloadedTypes.add(type.key);
-        result.problem = 'read_failed';
       }
-      return result;
+      if (readCount === keys?.length) {
+        unloadedTypes.delete(type.key);
+        return result;
+      }
+      unloadedTypes.add(type.key);
+      return { ...result, problem: 'read_failed' };
     },
 
     async writeRecord(type, storageKey, rawValue) {

@@ -22,8 +22,8 @@ interface StorageQueueState {
   readRecords<Value>(type: RecordType<Value>): Promise<Value[]>;
   writeRecord<Value>(type: RecordType<Value>, value: Value, id?: string): Promise<boolean>;
   removeRecord(type: RecordType<unknown>, id: string): Promise<boolean>;
-  /** Repeats the latest failed write of each record. Leaves `lastWriteFailure` as it is. */
-  retryFailedWrites(): Promise<boolean>;
+  /** Repeats the latest failed write of each record. Resolves to null if all of them succeed. */
+  retryFailedWrites(): Promise<WriteProblem | null>;
 }
 
 /** Runs storage operations one at a time in call order, and publishes their problems. */
@@ -75,8 +75,14 @@ export const storageQueueStore = defineStore<StorageQueueState>((set, get, servi
 
     retryFailedWrites: () =>
       enqueueOperation(async () => {
-        for (const write of [...failedWrites.values()]) await runWrite(write);
-        return failedWrites.size === 0;
+        let lastProblem: WriteProblem | null = null;
+        for (const write of [...failedWrites.values()]) {
+          const problem = await runWrite(write);
+          // A repeated failure has been reported already, but a refusal ends the retries.
+          if (problem && problem !== 'write_failed') set({ lastWriteFailure: { problem } });
+          lastProblem = problem ?? lastProblem;
+        }
+        return lastProblem;
       }),
   };
 });

@@ -77,6 +77,12 @@ export function createRecordEditor<Value extends { name?: string }>({
       ...storedRecords.filter((record) => !knownIds.has(getId(record))),
       ...getRecords(),
     ]);
+    // A trail that was saved again while its record was not loaded must keep the stored name.
+    const unnamedRecords = getRecords().filter(({ name }) => name === undefined);
+    for (const record of unnamedRecords) {
+      const storedRecord = storedRecords.find((other) => getId(other) === getId(record));
+      if (storedRecord?.name !== undefined) putRecord(storedRecord);
+    }
   }
 
   function hydrate(): Promise<void> {

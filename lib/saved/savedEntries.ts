@@ -4,6 +4,7 @@ import { findTrail } from '@/lib/park/findTrail';
 import type { ParkData, Poi, Trail } from '@/lib/park/types';
 import type { SheetRoute } from '@/lib/stores/sheetStore';
 
+import { getSavedTrailName } from './getSavedTrailName';
 import type { SavedMeasurement, SavedPlace, SavedTrail } from './savedRecords';
 
 export const SAVED_KINDS = ['trail', 'place', 'measurement', 'track'] as const;
@@ -69,7 +70,7 @@ function toEntry<
 
 function toTrailEntry(park: ParkData, record: SavedTrail): SavedEntry {
   const trail = findTrail(park, record.trailId);
-  const name = record.name ?? trail?.name ?? record.trailId;
+  const name = getSavedTrailName(park, record);
   return { kind: 'trail', id: record.trailId, name, createdAt: record.savedAt, record, trail };
 }
 

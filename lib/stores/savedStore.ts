@@ -1,7 +1,9 @@
-import { findTrail } from '@/lib/park/findTrail';
+import { i18n } from '@/lib/i18n/i18n';
+import type { Language } from '@/lib/i18n/languages';
 import { loadParkData } from '@/lib/park/loadParkData';
 import { createRecordEditor, type RecordEditor } from '@/lib/saved/createRecordEditor';
 import { isSameMeasurement, isSamePlace } from '@/lib/saved/recordEquality';
+import { getSavedTrailName } from '@/lib/saved/getSavedTrailName';
 import {
   type SavedMeasurement,
   type SavedPlace,
@@ -55,7 +57,7 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
     services,
     collection: storedTrails,
     getId: (trail) => trail.trailId,
-    getName: ({ name, trailId }) => name ?? findTrail(loadParkData(), trailId)?.name ?? trailId,
+    getName: (trail) => getSavedTrailName(loadParkData(i18n.language as Language), trail),
     getRecords: () => get().trails,
     setRecords: (trails) => set({ trails }),
   }),

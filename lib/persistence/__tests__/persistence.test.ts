@@ -99,6 +99,24 @@ describe.each(['{"version":1,"da', '{"version":1,"data":{}}', 'null', '{"data":1
   },
 );
 
+describe('a row that the storage cannot read', () => {
+  beforeEach(async () => {
+    for (const id of ['a', 'b', 'c']) await storedNotes.put(restartServices(), id, id);
+    services.storage.controls.setState({ damagedKeys: ['kaarna/notes/b'] });
+  });
+
+  it('does not affect the other records of its batch', async () => {
+    expect(await storedNotes.readAll(services)).toEqual(['a', 'c']);
+    expect(getQueueState().readProblems.notes).toBe('read_failed');
+  });
+
+  it('is not replaced', async () => {
+    await storedNotes.readAll(services);
+    expect(await storedNotes.put(services, 'b', 'replacement')).toBe(false);
+    expect(services.storage.items.get('kaarna/notes/b')).toBe('{"version":1,"data":"b"}');
+  });
+});
+
 describe('a record of a newer version', () => {
   const rawValue = '{"version":2,"data":"readable under the old schema"}';
 
@@ -130,6 +148,15 @@ describe('after a failed read', () => {
     expect(await storedCount.read(restartServices())).toBe(7);
   });
 
+  it('reports a retried write that is refused', async () => {
+    services.storage.controls.setState({ isReadFailing: true });
+    await storedCount.write(services, 1);
+    services.storage.controls.setState({ isReadFailing: false });
+
+    expect(await getQueueState().retryFailedWrites()).toBe('read_failed');
+    expect(getQueueState().lastWriteFailure).toEqual({ problem: 'read_failed' });
+  });
+
   it('stores a new record', async () => {
     expect(await storedNotes.put(services, 'a', 'new')).toBe(true);
   });
@@ -155,7 +182,7 @@ describe('after a failed write', () => {
   });
 
   it('stores the record on retry', async () => {
-    expect(await getQueueState().retryFailedWrites()).toBe(true);
+    expect(await getQueueState().retryFailedWrites()).toBeNull();
     expect(await storedNotes.readAll(restartServices())).toEqual(['first']);
   });
 

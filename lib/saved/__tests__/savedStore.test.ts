@@ -2,11 +2,14 @@ import * as fc from 'fast-check';
 
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 import { createSavedPlace } from '@/dev/testing/savedFixtures';
+import { i18n } from '@/lib/i18n/i18n';
+import { findTrail } from '@/lib/park/findTrail';
+import { loadParkData } from '@/lib/park/loadParkData';
 import { storageQueueStore } from '@/lib/persistence/storageQueueStore';
 import { savedStore } from '@/lib/stores/savedStore';
 
 import { type RecordEditor, UNDO_TIMEOUT_MS } from '../createRecordEditor';
-import { type SavedPlace, storedPlaces } from '../savedRecords';
+import { type SavedPlace, storedPlaces, storedTrails } from '../savedRecords';
 
 let services: FakeServices;
 let editor: RecordEditor<SavedPlace>;
@@ -92,6 +95,40 @@ describe('editing', () => {
       undefined,
       'Haukankierros (2)',
     ]);
+  });
+});
+
+describe('a saved trail', () => {
+  const savedAt = '2027-05-01T09:00:00.000Z';
+
+  afterEach(() => i18n.changeLanguage('en'));
+
+  it('counts its name in the current language as taken', async () => {
+    await i18n.changeLanguage('fi');
+    const trail = loadParkData('fi').trails.find(
+      ({ id, name }) => findTrail(loadParkData('en'), id)?.name !== name,
+    )!;
+    const store = savedStore.getStore(services);
+    const { trailEditor } = store.getState();
+    await trailEditor.addRecord({ trailId: trail.id, savedAt });
+    await trailEditor.addRecord({ trailId: 'korpinkierros', savedAt });
+    await trailEditor.renameRecord('korpinkierros', trail.name);
+
+    expect(store.getState().trails[1].name).toBe(`${trail.name} (2)`);
+  });
+
+  it('keeps its stored name when it is saved again during a read failure', async () => {
+    const storedTrail = { trailId: 'korpinkierros', name: 'Autumn loop', savedAt };
+    await storedTrails.put({ ...services }, storedTrail.trailId, storedTrail);
+    const { trailEditor } = savedStore.getStore(services).getState();
+    services.storage.controls.setState({ isReadFailing: true });
+    await trailEditor.addRecord({ trailId: 'korpinkierros', savedAt });
+    await jest.runAllTimersAsync();
+    services.storage.controls.setState({ isReadFailing: false });
+    await trailEditor.reload();
+    await storageQueueStore.getStore(services).getState().retryFailedWrites();
+
+    expect(await storedTrails.readAll({ ...services })).toEqual([storedTrail]);
   });
 });
 
