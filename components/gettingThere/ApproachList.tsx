@@ -1,17 +1,19 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
+import { usePark } from '@/components/ui/usePark';
 import { estimateMovingMinutes } from '@/lib/estimates/estimateMovingMinutes';
 import type { LatLon, PathMetrics } from '@/lib/geo/types';
+import { findApproaches } from '@/lib/gettingThere/findApproaches';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import type { Poi } from '@/lib/park/types';
+import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 import { settingsStore } from '@/lib/stores/settingsStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { ParkingRow } from './ParkingRow';
 import { StopRow } from './StopRow';
-import { useApproaches } from './useApproaches';
 
 interface ApproachListProps {
   destination: LatLon;
@@ -26,6 +28,11 @@ export function ApproachList({ destination, onPressPoi }: ApproachListProps): Re
   const { t } = useTranslation('gettingThere');
   const { formatDistance, formatMovingTime } = useFormatter();
   const paceKmh = useAppStore(settingsStore, (state) => state.settings.paceKmh);
+  const { pois } = usePark();
+  const approaches = useMemo(
+    () => findApproaches(getRoutingEngine(), pois, destination),
+    [pois, destination],
+  );
 
   function describeWalk(walk: PathMetrics): string {
     if (walk.distanceM < MIN_WALK_DISTANCE_M) return t('rightThere');
@@ -37,7 +44,7 @@ export function ApproachList({ destination, onPressPoi }: ApproachListProps): Re
 
   return (
     <ListCard>
-      {useApproaches(destination).map(({ poi, walk }) =>
+      {approaches.map(({ poi, walk }) =>
         poi.transitStop ? (
           <StopRow
             key={poi.id}

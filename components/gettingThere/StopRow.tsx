@@ -35,7 +35,7 @@ export function StopRow({ stop, onPress, detail, isPrimary = false }: StopRowPro
         onPress={onPress}
       />
       <View style={styles.body}>
-        <SeasonalServiceNote stop={stop} />
+        {stop.transitStop?.isSeasonal && <SeasonalServiceNote stop={stop} />}
         <ButtonRow>
           <OnlineButton
             isCompact

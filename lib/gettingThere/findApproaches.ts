@@ -1,6 +1,6 @@
 import type { LatLon, PathMetrics } from '@/lib/geo/types';
 import type { Poi } from '@/lib/park/types';
-import type { RoutingEngine } from '@/lib/routing/types';
+import type { RouteSearch, RoutingEngine } from '@/lib/routing/types';
 
 /** A parking place or a stop, with the walk from it to a destination. */
 export interface Approach {
@@ -10,6 +10,27 @@ export interface Approach {
 
 /** A stop that may have no service is worth offering only if it saves this much walking. */
 const MIN_SEASONAL_SAVING_M = 1000;
+
+function isAllYearStop({ transitStop }: Poi): boolean {
+  return transitStop?.isSeasonal === false;
+}
+
+/** Returns the approach from the nearest of `pois`, or null if `search` reaches none. */
+function findNearestApproach(search: RouteSearch | null, pois: Poi[]): Approach | null {
+  const nearest = search?.findNearest(pois)[0];
+  if (!nearest) return null;
+  // The search runs from the destination, so the hiker's ascent is the route's descent.
+  const { distanceM, ascentM, descentM } = nearest.route;
+  return { poi: nearest.target, walk: { distanceM, ascentM: descentM, descentM: ascentM } };
+}
+
+export function findNearestAllYearStop(
+  engine: RoutingEngine,
+  pois: readonly Poi[],
+  destination: LatLon,
+): Approach | null {
+  return findNearestApproach(engine.searchFrom(destination), pois.filter(isAllYearStop));
+}
 
 /**
  * Returns the parking place and the all-year stop nearest to `destination` along the network.
@@ -21,20 +42,13 @@ export function findApproaches(
   destination: LatLon,
 ): Approach[] {
   const search = engine.searchFrom(destination);
-  if (!search) return [];
+  const findNearest = (isCandidate: (poi: Poi) => boolean): Approach | null =>
+    findNearestApproach(search, pois.filter(isCandidate));
 
-  const parkings = search.findNearest(pois.filter(({ category }) => category === 'parking'));
-  const allYearStops = search.findNearest(
-    pois.filter(({ transitStop }) => transitStop?.isSeasonal === false),
-  );
-  const allYearDistanceM = allYearStops[0]?.route.distanceM ?? Infinity;
-  const seasonalStops = search
-    .findNearest(pois.filter(({ transitStop }) => transitStop?.isSeasonal))
-    .filter(({ route }) => route.distanceM <= allYearDistanceM - MIN_SEASONAL_SAVING_M);
-
-  // The search runs from the destination, so the hiker's ascent is the route's descent.
-  return [...parkings, ...seasonalStops, ...allYearStops].map(({ target, route }) => ({
-    poi: target,
-    walk: { distanceM: route.distanceM, ascentM: route.descentM, descentM: route.ascentM },
-  }));
+  const parking = findNearest(({ category }) => category === 'parking');
+  const nearestStop = findNearest(({ category }) => category === 'transit');
+  const allYearStop = findNearest(isAllYearStop);
+  const savingM = (allYearStop?.walk.distanceM ?? Infinity) - (nearestStop?.walk.distanceM ?? 0);
+  const seasonalStop = savingM >= MIN_SEASONAL_SAVING_M ? nearestStop : null;
+  return [parking, seasonalStop, allYearStop].filter((approach) => approach !== null);
 }

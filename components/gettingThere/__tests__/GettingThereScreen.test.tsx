@@ -64,3 +64,13 @@ test('a poiId puts its closest parking place and stop first', async () => {
   expect(screen.getByText(/^Closest to Mustalampi/)).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^Drive: /)[0]).toHaveAccessibleName(/Haukkalampi/);
 });
+
+test('the tab button returns to the list without a destination', async () => {
+  await renderApp({ url: '/getting-there?poiId=mustalampi-campfire' });
+  fireEvent.press(screen.getByRole('tab', { name: 'Explore' }));
+  await advanceTime();
+  fireEvent.press(screen.getByRole('tab', { name: 'Getting there' }));
+  await advanceTime();
+  expect(screen.getByText('Other bus stops')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Closest to/)).toBeNull();
+});
