@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LESSER_KNOWN_ICON } from '@/components/pois/PoiBadges';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import {
   EXPLORE_POI_CATEGORIES,
   LENGTH_RANGES,
@@ -11,8 +12,6 @@ import {
 } from '@/lib/explore/getExploreSections';
 import { SPACING } from '@/lib/theme/layout';
 import { POI_STYLES } from '@/lib/theme/poiStyles';
-
-import { ChipRow } from './ChipRow';
 
 interface ExploreFiltersProps {
   filter: ExploreFilter;

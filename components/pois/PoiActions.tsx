@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useDirections } from '@/components/gettingThere/useDirections';
 import { useCanRouteFromLocation } from '@/components/hike/useCanRouteFromLocation';
 import { useStartDestination } from '@/components/hike/useStartDestination';
-import { useHasPass } from '@/components/pass/useHasPass';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { navigateToTab } from '@/components/ui/navigation';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import type { Destination } from '@/lib/hike/types';
 import type { Poi } from '@/lib/park/types';
+
+import { TimeToHereButton } from './TimeToHereButton';
 
 interface PoiActionsProps {
   poi: Poi;
@@ -45,18 +46,9 @@ function DirectionsButton({ poi, destination }: PoiActionsProps): ReactElement {
 }
 
 export function PoiActions({ poi, destination }: PoiActionsProps): ReactElement {
-  const { t } = useTranslation('pois');
-  const hasPass = useHasPass();
-  const startDestination = useStartDestination();
   return (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        icon={hasPass ? 'time-outline' : 'lock-closed-outline'}
-        label={t('timeToHere')}
-        accessibilityHint={hasPass ? undefined : t('needsPass')}
-        onPress={() => startDestination(destination)}
-      />
+      <TimeToHereButton variant="secondary" destination={destination} />
       <DirectionsButton poi={poi} destination={destination} />
     </ButtonRow>
   );

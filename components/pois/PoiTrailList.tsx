@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrailRow } from '@/components/trails/TrailRow';
@@ -15,9 +15,13 @@ export function PoiTrailList({ poi }: { poi: Poi }): ReactElement | null {
   const { t } = useTranslation('pois');
   const park = usePark();
   const isParking = poi.category === 'parking';
-  const trails = isParking
-    ? findTrailsFromParking(park, poi)
-    : park.trails.filter(({ id }) => poi.trailIds.includes(id));
+  const trails = useMemo(
+    () =>
+      isParking
+        ? findTrailsFromParking(park, poi)
+        : park.trails.filter(({ id }) => poi.trailIds.includes(id)),
+    [isParking, park, poi],
+  );
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
   if (trails.length === 0) return null;
   return (

@@ -1,6 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -90,11 +91,9 @@ function EntryCard({ entry }: { entry: SavedEntry }): ReactElement {
   );
 }
 
-/** Entries are rebuilt on every edit, but an unchanged record keeps its identity. */
-export const SavedEntryCard = memo(
-  EntryCard,
-  (previous, next) =>
-    previous.entry.record === next.entry.record && previous.entry.name === next.entry.name,
+/** Entries are rebuilt on every edit, but the fields of an unchanged one keep their identity. */
+export const SavedEntryCard = memo(EntryCard, (previous, next) =>
+  shallow(previous.entry, next.entry),
 );
 
 const styles = StyleSheet.create({

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import type { SavedKind } from '@/lib/saved/savedEntries';
-import { SPACING } from '@/lib/theme/layout';
 
 export type SavedFilter = SavedKind | 'all';
 
@@ -18,14 +17,7 @@ export function SavedFilterChips({ kinds, filter, onChange }: SavedFilterChipsPr
   const { t } = useTranslation('saved');
   const options: SavedFilter[] = ['all', ...kinds];
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('filterLabel')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow label={t('filterLabel')}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -34,11 +26,6 @@ export function SavedFilterChips({ kinds, filter, onChange }: SavedFilterChipsPr
           onPress={() => onChange(option)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.lg },
-  chips: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
-});

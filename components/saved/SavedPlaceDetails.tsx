@@ -2,9 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RemainingTimeNote } from '@/components/hike/RemainingTimeNote';
-import { useStartDestination } from '@/components/hike/useStartDestination';
 import { useOpenMeasure } from '@/components/measure/useOpenMeasure';
-import { useHasPass } from '@/components/pass/useHasPass';
+import { TimeToHereButton } from '@/components/pois/TimeToHereButton';
 import { TrailRow } from '@/components/trails/TrailRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -31,8 +30,6 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
   const { t } = useTranslation('saved');
   const { formatDate, formatMetres } = useFormatter();
   const park = usePark();
-  const hasPass = useHasPass();
-  const startDestination = useStartDestination();
   const openMeasure = useOpenMeasure();
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
 
@@ -61,11 +58,7 @@ export function SavedPlaceDetails({ place }: { place: SavedPlace }): ReactElemen
       cameraTarget={cameraTarget}
       actions={
         <ButtonRow>
-          <Button
-            icon={hasPass ? 'time-outline' : 'lock-closed'}
-            label={t('place.timeToHere')}
-            onPress={() => startDestination(destination)}
-          />
+          <TimeToHereButton variant="primary" destination={destination} />
           <Button
             variant="secondary"
             icon="material:ruler"

@@ -7,7 +7,7 @@ import { UNDO_TIMEOUT_MS } from '@/lib/saved/createRecordEditor';
 import { getRecordEditor } from '@/lib/saved/getRecordEditor';
 import type { SavedReference } from '@/lib/saved/savedEntries';
 import { useServices } from '@/lib/services/ServicesContext';
-import { toastStore } from '@/lib/stores/toastStore';
+import { recordToastStore } from '@/lib/stores/recordToastStore';
 
 export interface SavedActions {
   /** Confirms a save, and offers to rename the record. */
@@ -21,7 +21,7 @@ export function useSavedActions(): SavedActions {
   const services = useServices();
 
   return useMemo(() => {
-    const { showToast } = toastStore.getStore(services).getState();
+    const { showRecordToast } = recordToastStore.getStore(services).getState();
 
     function openRename({ kind, id }: SavedReference): void {
       router.navigate({ pathname: '/rename', params: { kind, id } });
@@ -31,15 +31,16 @@ export function useSavedActions(): SavedActions {
       openRename,
       announceSave(reference) {
         playSuccessHaptic();
-        showToast({
+        showRecordToast(reference, {
           message: t('savedToast', { name: reference.name }),
           action: { label: t('rename'), onPress: () => openRename(reference) },
         });
       },
-      deleteWithUndo({ kind, id, name }) {
+      deleteWithUndo(reference) {
+        const { kind, id, name } = reference;
         const editor = getRecordEditor(services, kind);
         editor.deleteRecord(id);
-        showToast({
+        showRecordToast(reference, {
           message: t('deletedToast', { name }),
           durationMs: UNDO_TIMEOUT_MS,
           action: { label: t('undo'), onPress: () => editor.undoDeletion(id) },

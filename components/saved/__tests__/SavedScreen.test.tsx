@@ -8,6 +8,7 @@ import { findTrail } from '@/lib/park/findTrail';
 import { loadParkData } from '@/lib/park/loadParkData';
 import { UNDO_TIMEOUT_MS } from '@/lib/saved/createRecordEditor';
 import { storedMeasurements, storedPlaces, storedTrails } from '@/lib/saved/savedRecords';
+import { settingsStore } from '@/lib/stores/settingsStore';
 
 const EMPTY_MESSAGE = 'Nothing saved yet — long-press a trail to add a place.';
 
@@ -65,7 +66,29 @@ it('acceptance 10: a place is saved, renamed and deleted, and the list follows',
   expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
 });
 
+it('replaces the toast about a trail each time its bookmark is pressed', async () => {
+  await renderApp({ url: '/explore' });
+  await pressButton('Save Haukankierros');
+  await pressButton('Remove Haukankierros from Saved');
+  expect(screen.queryByText('Saved “Haukankierros”')).toBeNull();
+
+  await pressButton('Save Haukankierros');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 describe('the list', () => {
+  it('shows the original name of a renamed POI in a newly selected language', async () => {
+    const services = createFakeServices();
+    const place = createSavedPlace(1, { poiId: 'haukkalampi-parking' });
+    await storedPlaces.put(services, place.id, place);
+    const app = await renderApp({ url: '/saved', services });
+    await act(() =>
+      settingsStore.getStore(app.services).getState().updateSettings({ language: 'fi' }),
+    );
+    await advanceTime();
+    expect(screen.getByText('Haukkalammen pysäköintialue')).toBeOnTheScreen();
+  });
+
   it('shows a measurement with its saved figures without the pass', async () => {
     const services = createFakeServices();
     await storedMeasurements.put(services, 'measurement-1', createSavedMeasurement(1));
