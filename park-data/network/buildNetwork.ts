@@ -3,6 +3,7 @@ import type { WayType } from '@/lib/park/types';
 import type { BikeRuns } from '../curation/networkCuration';
 import type { CuratedTrail } from '../curation/trailCuration';
 import { sampleElevationM } from '../sources/elevationModel';
+import { InputError } from '../sources/InputError';
 import type { Sources } from '../sources/readSources';
 import { traceTrail } from '../trails/traceTrail';
 import type { ZoneLookup } from '../zones/createZoneLookup';
@@ -56,6 +57,9 @@ export function buildNetwork(inputs: NetworkInputs): Network {
       positions.some(areas.isInConnectorArea),
     ),
   );
+  if (candidates.length === 0) {
+    throw new InputError('osm-ways.geojson', 'no way near the park has a walkable highway value');
+  }
   const pathFinder = createPathFinder(candidates);
   const trails = curatedTrails.map((curation) => traceTrail(curation, pathFinder));
   const { mainSegments, isolatedComponents } = selectNetworkSegments({

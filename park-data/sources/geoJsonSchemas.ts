@@ -3,7 +3,14 @@ import { z } from 'zod';
 
 const positionSchema = z.array(z.number().min(-180).max(180)).min(2);
 const lineSchema = z.array(positionSchema).min(2);
-const ringsSchema = z.array(z.array(positionSchema).min(4)).min(1);
+const ringSchema = z
+  .array(positionSchema)
+  .min(4)
+  .refine(
+    (ring) => String(ring[0]) === String(ring.at(-1)),
+    'A ring must end at its first position',
+  );
+const ringsSchema = z.array(ringSchema).min(1);
 
 export const pointSchema = z.object({ type: z.literal('Point'), coordinates: positionSchema });
 
@@ -15,11 +22,6 @@ export const multiPointSchema = z.object({
 export const lineStringSchema = z.object({
   type: z.literal('LineString'),
   coordinates: lineSchema,
-});
-
-export const multiLineStringSchema = z.object({
-  type: z.literal('MultiLineString'),
-  coordinates: z.array(lineSchema).min(1),
 });
 
 export const polygonSchema = z.object({ type: z.literal('Polygon'), coordinates: ringsSchema });

@@ -42,6 +42,7 @@ export async function readElevationModel(
       elevationsM,
     };
   } catch (error) {
-    throw new InputError(filePath, (error as Error).message);
+    // The decompressor of geotiff throws strings.
+    throw new InputError(filePath, typeof error === 'string' ? error : (error as Error).message);
   }
 }

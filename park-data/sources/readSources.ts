@@ -1,10 +1,11 @@
 import { join } from 'node:path';
 import { bbox } from '@turf/turf';
-import type { Feature, MultiPolygon } from 'geojson';
+import type { Feature, FeatureCollection, MultiPolygon } from 'geojson';
 import type { z } from 'zod';
 import type { Bounds } from '@/lib/geo/types';
 import type { ElevationModel } from './elevationModel';
 import { readElevationModel } from './readElevationModel';
+import { readFeatureFile } from './readFeatureFile';
 import { readJsonFile } from './readJsonFile';
 import * as schemas from './sourceSchemas';
 
@@ -15,7 +16,6 @@ export interface Sources {
   waterways: z.output<typeof schemas.waterwaysSchema>;
   points: z.output<typeof schemas.pointsSchema>;
   restSites: z.output<typeof schemas.restSitesSchema>;
-  markedRoutes: z.output<typeof schemas.markedRoutesSchema>;
   boundary: Feature<MultiPolygon>;
   transitStops: z.output<typeof schemas.transitStopsSchema>;
   natureSites: z.output<typeof schemas.natureSitesSchema>;
@@ -26,10 +26,13 @@ export interface Sources {
 
 /** Reads every source file. Rejects with an `InputError` for the first missing or malformed one. */
 export async function readSources(sourceDirectory: string): Promise<Sources> {
-  const readSource = <Output>(fileName: string, schema: z.ZodType<Output>): Promise<Output> =>
-    readJsonFile(join(sourceDirectory, fileName), schema);
-  const [boundary] = (await readSource('park-boundary.geojson', schemas.boundarySchema)).features;
+  const boundaryPath = join(sourceDirectory, 'park-boundary.geojson');
+  const [boundary] = (await readJsonFile(boundaryPath, schemas.boundarySchema)).features;
   const parkBounds = bbox(boundary) as Bounds;
+  const readSource = <Output extends FeatureCollection>(
+    fileName: string,
+    schema: z.ZodType<Output>,
+  ): Promise<Output> => readFeatureFile(join(sourceDirectory, fileName), schema, parkBounds);
   return {
     boundary,
     ways: await readSource('osm-ways.geojson', schemas.waysSchema),
@@ -37,11 +40,10 @@ export async function readSources(sourceDirectory: string): Promise<Sources> {
     waterways: await readSource('osm-waterways.geojson', schemas.waterwaysSchema),
     points: await readSource('osm-points.geojson', schemas.pointsSchema),
     restSites: await readSource('osm-rest-sites.geojson', schemas.restSitesSchema),
-    markedRoutes: await readSource('marked-routes.geojson', schemas.markedRoutesSchema),
     transitStops: await readSource('hsl-stops.geojson', schemas.transitStopsSchema),
     natureSites: await readSource('espoo-nature-sites.geojson', schemas.natureSitesSchema),
     facilities: await readSource('luontoon-facilities.geojson', schemas.facilitiesSchema),
-    facts: await readSource('facts.json', schemas.factsSchema),
+    facts: await readJsonFile(join(sourceDirectory, 'facts.json'), schemas.factsSchema),
     elevation: await readElevationModel(join(sourceDirectory, 'elevation.tif'), parkBounds),
   };
 }

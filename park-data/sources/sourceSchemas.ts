@@ -2,7 +2,6 @@ import { z } from 'zod';
 import {
   createCollectionSchema,
   lineStringSchema,
-  multiLineStringSchema,
   multiPointSchema,
   multiPolygonSchema,
   pointSchema,
@@ -50,11 +49,6 @@ export const pointsSchema = createCollectionSchema(
 export const restSitesSchema = createCollectionSchema(
   pointSchema,
   z.object({ '@id': z.string() }).catchall(tagSchema),
-);
-
-export const markedRoutesSchema = createCollectionSchema(
-  z.union([lineStringSchema, multiLineStringSchema]),
-  z.object({ name: z.string(), origin: z.string() }),
 );
 
 export const boundarySchema = createCollectionSchema(multiPolygonSchema, z.object({}));

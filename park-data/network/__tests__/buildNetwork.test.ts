@@ -25,11 +25,15 @@ const ROAD = { highway: 'unclassified', name: 'Road' };
 const MAIN_PATH = createSourceWay(PATH, [0, 0], [400, 0], [1000, 0]);
 const BIKE_PARK_RING = createRectangleRing([350, -300], [450, 10]);
 
-/** Builds `MAIN_PATH` and `ways` in a park that spans 0 to 1000 m east and ±500 m north. */
-function buildTestNetwork(ways: SourceWay[], inputs?: Partial<Inputs>): Network {
+/** Builds `mainWay` and `ways` in a park that spans 0 to 1000 m east and ±500 m north. */
+function buildTestNetwork(
+  ways: SourceWay[],
+  inputs?: Partial<Inputs>,
+  mainWay = MAIN_PATH,
+): Network {
   return buildNetwork({
     sources: {
-      ways: featureCollection([MAIN_PATH, ...ways]),
+      ways: featureCollection([mainWay, ...ways]),
       boundary: multiPolygon([[createRectangleRing([0, -500], [1000, 500])]]),
       elevation: {
         columnCount: 2,
@@ -51,6 +55,12 @@ function sumEdgeLengthsM(edges: NetworkEdge[]): number {
 }
 
 describe('way selection', () => {
+  test('names the source file when no way is walkable', () => {
+    const motorway = createSourceWay({ highway: 'motorway' }, [0, 0], [1000, 0]);
+
+    expect(() => buildTestNetwork([], {}, motorway)).toThrow('osm-ways.geojson: no way near');
+  });
+
   test.each([
     ['a motorway', { highway: 'motorway' }],
     ['a driveway', { highway: 'service', service: 'driveway' }],

@@ -48,3 +48,11 @@ test('rejects a raster that does not cover the park', async () => {
 test('rejects a raster with an empty cell', async () => {
   await expect(readRaster({ GDAL_NODATA: '30' })).rejects.toThrow('index 2 has no elevation');
 });
+
+test('gives the cause for a raster that does not decompress', async () => {
+  const DEFLATE_COMPRESSION = 8;
+
+  await expect(readRaster({ Compression: DEFLATE_COMPRESSION })).rejects.toThrow(
+    /elevation\.tif: .*header/,
+  );
+});

@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { setUpTemporaryDirectory } from '../../__tests__/fixtures';
+import { createPositions, setUpTemporaryDirectory } from '../../__tests__/fixtures';
 import { readJsonFile } from '../readJsonFile';
-import { waysSchema } from '../sourceSchemas';
+import { areasSchema, waysSchema } from '../sourceSchemas';
 
 const getDirectory = setUpTemporaryDirectory();
 
@@ -36,5 +36,20 @@ test('names the file when it is not JSON', async () => {
 test('names the file and the property that breaks the schema', async () => {
   await expect(readWays(JSON.stringify(createCollection({})))).rejects.toThrow(
     /ways\.geojson: .*features\[0\]\.properties\.highway/s,
+  );
+});
+
+test('names a file with an unclosed ring', async () => {
+  const filePath = join(getDirectory(), 'areas.geojson');
+  const ring = createPositions([0, 0], [10, 0], [10, 10], [0, 10]);
+  const feature = {
+    type: 'Feature',
+    properties: {},
+    geometry: { type: 'Polygon', coordinates: [ring] },
+  };
+  writeFileSync(filePath, JSON.stringify({ type: 'FeatureCollection', features: [feature] }));
+
+  await expect(readJsonFile(filePath, areasSchema)).rejects.toThrow(
+    /areas\.geojson: .*ring must end/,
   );
 });
