@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setUpTemporaryDirectory } from '../../__tests__/fixtures';
@@ -43,4 +43,26 @@ test('refuses to replace a directory that holds other files', async () => {
 
   await expect(replaceDirectory(outputDirectory, writeGraph)).rejects.toThrow('"notes.txt"');
   expect(readdirSync(outputDirectory)).toEqual(['notes.txt']);
+});
+
+test('keeps the inode of the output directory, which a file watcher holds', async () => {
+  const outputDirectory = createOldOutput('graph.json');
+  const expectedInode = statSync(outputDirectory).ino;
+
+  await replaceDirectory(outputDirectory, writeGraph);
+
+  expect(statSync(outputDirectory).ino).toBe(expectedInode);
+});
+
+test('removes a file of a subdirectory that the new output lacks', async () => {
+  const outputDirectory = join(getDirectory(), 'park');
+  const writeLayer = (fileName: string) => async (stagingDirectory: string) => {
+    mkdirSync(join(stagingDirectory, 'map'));
+    await writeFile(join(stagingDirectory, 'map', fileName), '{}');
+  };
+  await replaceDirectory(outputDirectory, writeLayer('old.geojson'));
+
+  await replaceDirectory(outputDirectory, writeLayer('new.geojson'));
+
+  expect(readdirSync(join(outputDirectory, 'map'))).toEqual(['new.geojson']);
 });
