@@ -11,6 +11,7 @@ import type { Sources } from './sources/readSources';
 import { buildTrails } from './trails/buildTrails';
 import { comparePublishedLengths, type LengthComparison } from './trails/comparePublishedLengths';
 import { findLakes } from './trails/findLakes';
+import { findPoiLandmarks } from './trails/landmarks';
 import { assertOutsideZones } from './zones/assertOutsideZones';
 import { createZoneLookup } from './zones/createZoneLookup';
 
@@ -49,9 +50,14 @@ export async function buildPark(sources: Sources): Promise<BuiltPark> {
     lakes: findLakes(sources.areas),
     sourceVersion,
   });
+  // A trail's points omit the parking and stops at its ends, which still list the trail.
+  const landmarksByTrailIndex = network.trails.map(({ geometry }, index) => [
+    ...trails[index].points,
+    ...findPoiLandmarks(geometry, pois),
+  ]);
   const findTrailIds = (poiId: string): string[] =>
     trails
-      .filter(({ points }) => points.some((point) => point.poiId === poiId))
+      .filter((_trail, index) => landmarksByTrailIndex[index].some((item) => item.poiId === poiId))
       .map(({ id }) => id);
   return {
     stored: storedParkSchema.parse({

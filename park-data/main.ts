@@ -31,7 +31,7 @@ async function buildParkAssets(): Promise<void> {
     await mkdir(outputDirectory);
     await buildMapAssets({ sources, park, outputDirectory });
   });
-  console.log(formatReport(park, built));
+  console.log(formatReport(park, built, sources.boundary));
 }
 
 buildParkAssets().catch((error: Error) => {

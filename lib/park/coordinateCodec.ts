@@ -18,15 +18,15 @@ export function encodeCoordinates(path: readonly Coordinate[]): number[] {
 }
 
 /**
- * Appends to `output` the path that `encodeCoordinates` wrote to `deltas` at the coordinate
- * indexes from `startIndex` up to, but not including, `endIndex`. Returns `output`.
+ * Returns the path that `encodeCoordinates` wrote to `deltas` at the coordinate indexes from
+ * `startIndex` up to, but not including, `endIndex`.
  */
 export function decodeCoordinates(
   deltas: readonly number[],
-  startIndex: number,
-  endIndex: number,
-  output: Coordinate[] = [],
+  startIndex = 0,
+  endIndex = deltas.length / VALUES_PER_COORDINATE,
 ): Coordinate[] {
+  const path: Coordinate[] = [];
   const endOffset = endIndex * VALUES_PER_COORDINATE;
   let offset = startIndex * VALUES_PER_COORDINATE;
   let lat = 0;
@@ -36,11 +36,11 @@ export function decodeCoordinates(
     lat += deltas[offset++];
     lon += deltas[offset++];
     ele += deltas[offset++];
-    output.push({
+    path.push({
       lat: lat / UNITS_PER_DEGREE,
       lon: lon / UNITS_PER_DEGREE,
       ele: ele / ELEVATION_UNITS_PER_METRE,
     });
   }
-  return output;
+  return path;
 }

@@ -8,9 +8,8 @@ import { type Graph, type GraphEdge, WAY_TYPES } from './types';
 export function decodeGraph(stored: StoredGraph, trails: readonly StoredTrail[]): Graph {
   const coordinates: Coordinate[] = [];
   const edges = stored.fromNodes.map((fromNode, index): GraphEdge => {
-    const startIndex = stored.coordinateStartIndexes[index];
-    const endIndex = stored.coordinateStartIndexes[index + 1];
-    decodeCoordinates(stored.coordinateDeltas, startIndex, endIndex, coordinates);
+    const startIndex = coordinates.length;
+    coordinates.push(...decodeCoordinates(stored.coordinateDeltas[index]));
     return {
       fromNode: String(fromNode),
       toNode: String(stored.toNodes[index]),
@@ -22,7 +21,7 @@ export function decodeGraph(stored: StoredGraph, trails: readonly StoredTrail[])
       lengthM: stored.lengthsM[index],
       ascentM: stored.ascentsM[index],
       descentM: stored.descentsM[index],
-      coords: [startIndex, endIndex - 1],
+      coords: [startIndex, coordinates.length - 1],
     };
   });
 

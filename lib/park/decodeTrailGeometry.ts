@@ -9,12 +9,7 @@ export function decodeTrailGeometry(
   edgeReferences: readonly number[],
 ): Coordinate[] {
   return edgeReferences.flatMap((reference, referenceIndex) => {
-    const edgeIndex = getEdgeIndex(reference);
-    const path = decodeCoordinates(
-      graph.coordinateDeltas,
-      graph.coordinateStartIndexes[edgeIndex],
-      graph.coordinateStartIndexes[edgeIndex + 1],
-    );
+    const path = decodeCoordinates(graph.coordinateDeltas[getEdgeIndex(reference)]);
     if (isReversedReference(reference)) path.reverse();
     return referenceIndex === 0 ? path : path.slice(1);
   });

@@ -3,8 +3,8 @@ import type { LocalizedLink, LocalizedPoi } from './localizedTypes';
 import type { Trail, TrailPoint } from './types';
 
 /**
- * The graph as columns with one item for each edge. Hermes keeps a flat array literal as one
- * buffer in the bytecode, so loading it runs no code for each item.
+ * The graph as columns with one item for each edge. Hermes keeps an array literal of up to
+ * 65,535 primitives as one buffer in the bytecode, and compiles instructions for each further item.
  */
 export interface StoredGraph {
   fromNodes: number[];
@@ -15,10 +15,8 @@ export interface StoredGraph {
   lengthsM: number[];
   ascentsM: number[];
   descentsM: number[];
-  /** The index of each edge's first coordinate, and one more item for the total count. */
-  coordinateStartIndexes: number[];
-  /** The `encodeCoordinates` output of every edge, concatenated. */
-  coordinateDeltas: number[];
+  /** The `encodeCoordinates` output of each edge. */
+  coordinateDeltas: number[][];
   restrictedEdgeIndexes: number[];
 }
 

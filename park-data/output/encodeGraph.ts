@@ -9,10 +9,6 @@ export function encodeGraph(edges: readonly NetworkEdge[]): StoredGraph {
   const vertexIds = new Set(edges.flatMap((edge) => [edge.fromVertexId, edge.toVertexId]));
   const nodeByVertexId = new Map([...vertexIds].map((vertexId, node) => [vertexId, node]));
   const metrics = edges.map(({ geometry }) => measurePath(geometry));
-  const coordinateStartIndexes = [0];
-  edges.forEach(({ geometry }, index) => {
-    coordinateStartIndexes.push(coordinateStartIndexes[index] + geometry.length);
-  });
   return {
     fromNodes: edges.map(({ fromVertexId }) => nodeByVertexId.get(fromVertexId)!),
     toNodes: edges.map(({ toVertexId }) => nodeByVertexId.get(toVertexId)!),
@@ -21,8 +17,7 @@ export function encodeGraph(edges: readonly NetworkEdge[]): StoredGraph {
     lengthsM: metrics.map(({ distanceM }) => distanceM),
     ascentsM: metrics.map(({ ascentM }) => ascentM),
     descentsM: metrics.map(({ descentM }) => descentM),
-    coordinateStartIndexes,
-    coordinateDeltas: edges.flatMap(({ geometry }) => encodeCoordinates(geometry)),
+    coordinateDeltas: edges.map(({ geometry }) => encodeCoordinates(geometry)),
     restrictedEdgeIndexes: edges.flatMap(({ isRestricted }, index) => (isRestricted ? index : [])),
   };
 }

@@ -27,8 +27,7 @@ const graphSchema = z.strictObject({
   lengthsM: z.array(z.number().positive()),
   ascentsM: z.array(metresSchema),
   descentsM: z.array(metresSchema),
-  coordinateStartIndexes: z.array(indexSchema),
-  coordinateDeltas: z.array(z.int()),
+  coordinateDeltas: z.array(z.array(z.int())),
   restrictedEdgeIndexes: z.array(indexSchema),
 });
 

@@ -5,7 +5,7 @@ import { POI_CATEGORIES, type PoiCategory, type TransitStop } from '@/lib/park/t
 import { InputError } from '../sources/InputError';
 import { readJsonFile } from '../sources/readJsonFile';
 import { curatedPoiSchema, type CuratedPoi } from './curatedPoiSchema';
-import { findSourcePositions, getTransitStop, type PoiSources } from './poiSources';
+import { findSourcePositions, getTransitStop, isForCustomers, type PoiSources } from './poiSources';
 
 export interface LocatedPoi extends CuratedPoi, LatLon {
   category: PoiCategory;
@@ -33,6 +33,10 @@ export async function locatePois(
       const positions = findSourcePositions(sources, poi.source);
       if (positions.length !== 1) {
         const reason = `source matches ${positions.length} public features, expected 1`;
+        throw new InputError(filePath, `${poi.id}: ${reason}`);
+      }
+      if (isForCustomers(sources, poi.source) && poi.reservation !== 'required') {
+        const reason = 'source has access=customers, expected reservation "required"';
         throw new InputError(filePath, `${poi.id}: ${reason}`);
       }
       const transitStop = getTransitStop(sources, poi.source);

@@ -66,6 +66,16 @@ export function findSourcePositions(sources: PoiSources, source: PoiSource): Lat
   }
 }
 
+/** Returns true if `source` is a rest site that OSM opens to customers only. */
+export function isForCustomers(sources: PoiSources, source: PoiSource): boolean {
+  return (
+    source.type === 'restSite' &&
+    sources.restSites.features.some(
+      ({ properties }) => properties['@id'] === source.osmId && properties.access === 'customers',
+    )
+  );
+}
+
 export function getTransitStop(sources: PoiSources, source: PoiSource): TransitStop | null {
   if (source.type !== 'transitStop') return null;
   const { stopId, isGateway } = source;

@@ -4,7 +4,7 @@ import type { LatLon } from '@/lib/geo/types';
 import type { LocalizedText } from '@/lib/i18n/languages';
 import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import type { StoredTrailPoint } from '@/lib/park/storedTypes';
-import type { Marking } from '@/lib/park/types';
+import type { Marking, PoiCategory } from '@/lib/park/types';
 import type { Lake } from './findLakes';
 import {
   findCrossingLandmarks,
@@ -17,6 +17,8 @@ import {
 
 /** Within this distance of an end, a POI names that end and a junction is only the trailhead. */
 const END_RADIUS_M = 100;
+/** At an end, these POIs are part of the trailhead and not points of their own. */
+const TRAILHEAD_CATEGORIES: readonly PoiCategory[] = ['parking', 'transit'];
 
 interface TrailCourse {
   geometry: readonly LatLon[];
@@ -44,7 +46,7 @@ export function findTrailPoints(
 
   function createEnd(type: 'start' | 'end', vertexIndex: number, name: LocalizedText): Landmark {
     const [poi] = pois
-      .filter(({ accessPoint }) => getDistanceM(accessPoint, geometry[vertexIndex]) < END_RADIUS_M)
+      .filter((candidate) => getDistanceM(candidate, geometry[vertexIndex]) < END_RADIUS_M)
       .sort((first, second) => first.rank - second.rank);
     if (poi !== undefined) return { vertexIndex, type, name: poi.name, poiId: poi.id };
     const lake = lakeLandmarks.find(({ lakeName }) => lakeName === name.fi);
@@ -55,10 +57,17 @@ export function findTrailPoints(
     return Math.min(distancesM[index], distancesM[lastIndex] - distancesM[index]) > END_RADIUS_M;
   }
 
+  function isTrailhead({ poiId, vertexIndex }: Landmark): boolean {
+    return (
+      !isFarFromEnds(vertexIndex) &&
+      pois.some(({ id, category }) => id === poiId && TRAILHEAD_CATEGORIES.includes(category))
+    );
+  }
+
   const start = createEnd('start', 0, startName);
   const end = createEnd('end', lastIndex, endName);
   const landmarks = [
-    ...findPoiLandmarks(geometry, pois),
+    ...findPoiLandmarks(geometry, pois).filter((landmark) => !isTrailhead(landmark)),
     ...lakeLandmarks,
     ...findCrossingLandmarks(geometry, otherTrails.filter(isMarkedTrail), isFarFromEnds),
   ];

@@ -1,3 +1,4 @@
+import storedGraph from '@/assets/park/graph.json';
 import { getDistanceM } from '@/lib/geo/getDistanceM';
 import { measurePath } from '@/lib/geo/measurePath';
 import type { Coordinate } from '@/lib/geo/types';
@@ -17,6 +18,12 @@ test('the graph is within 5% of 575 km', () => {
   const totalKm = edges.reduce((sumKm, { lengthM }) => sumKm + lengthM / 1000, 0);
 
   expect(Math.abs(totalKm - 575) / 575).toBeLessThan(0.05);
+});
+
+test('no stored array exceeds the 65,535 items that Hermes keeps in one buffer', () => {
+  const arrays = [...Object.values(storedGraph), ...storedGraph.coordinateDeltas];
+
+  expect(Math.max(...arrays.map(({ length }) => length))).toBeLessThanOrEqual(65_535);
 });
 
 test('elevations are sampled at least every 20 m', () => {

@@ -1,3 +1,4 @@
+import { booleanClockwise } from '@turf/turf';
 import { measurePath } from '@/lib/geo/measurePath';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { createRoutingEngine } from '@/lib/routing/createRoutingEngine';
@@ -52,6 +53,24 @@ test.each([
 
   expect(trail.marking).toBe(marking);
   expect(Math.abs(trail.lengthM / 1000 - publishedKm) / publishedKm).toBeLessThan(0.1);
+});
+
+test.each(['kaarniaispolku', 'paivattarenpolku'])(
+  '%s runs counterclockwise, as published',
+  (id) => {
+    const ring = findTrail(park, id)!.geometry.map(({ lat, lon }) => [lon, lat]);
+
+    expect(booleanClockwise(ring)).toBe(false);
+  },
+);
+
+test('only a loop passes a position twice', () => {
+  const retracingTrails = trails.filter(
+    ({ isLoop, geometry }) =>
+      !isLoop && new Set(geometry.map(({ lat, lon }) => `${lat},${lon}`)).size < geometry.length,
+  );
+
+  expect(retracingTrails.map(({ id }) => id)).toEqual([]);
 });
 
 test('only the two trails with published wheelchair access have it', () => {
@@ -126,4 +145,8 @@ test('a POI lists every trail that has it as a point', () => {
   for (const { poiId, trailId } of park.trailPoints.filter((point) => point.poiId !== null)) {
     expect(findPoi(park, poiId!)?.trailIds).toContain(trailId);
   }
+});
+
+test('a bus stop lists a trail that starts there', () => {
+  expect(findPoi(park, 'kattila-bus-stop')?.trailIds).toContain('takalan-polku');
 });

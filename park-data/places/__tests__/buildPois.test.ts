@@ -17,6 +17,7 @@ const sources: Parameters<typeof buildPois>[0]['sources'] = {
   restSites: featureCollection<GeoJSON.Point, { '@id': string; [tag: string]: string }>([
     point([24.501, 60.3001], { '@id': 'node/1', website: SITE_URL }),
     point([24.502, 60.3001], { '@id': 'node/private', access: 'private' }),
+    point([24.503, 60.3001], { '@id': 'node/customers', access: 'customers' }),
     point([24.502, 60.31], { '@id': 'node/remote' }),
   ]),
   transitStops: featureCollection([
@@ -92,6 +93,11 @@ test('puts a map link after the curated links', async () => {
 test.each([
   ['an unknown feature', { source: { type: 'restSite', osmId: 'node/0' } }, /site: .*matches 0/],
   ['a private site', { source: { type: 'restSite', osmId: 'node/private' } }, /site: .*matches 0/],
+  [
+    'a site for customers without a reservation',
+    { source: { type: 'restSite', osmId: 'node/customers' } },
+    /site: .*access=customers/,
+  ],
   [
     'a point far from `near`',
     { source: { type: 'point', tag: 'parking', near: [60.301, 24.505] } },

@@ -68,6 +68,22 @@ test('names an end after the POI with the lowest rank there', () => {
   expect(listPoints({ pois })).toEqual(['parking 0', 'stop 10', 'End 1000']);
 });
 
+test('names an end after no POI that only has its access point there', () => {
+  const accessPoint = { ...GEOMETRY[0], ele: 0 };
+
+  expect(listPoints({ pois: [createPoi('hut', [0, 140], { accessPoint })] })[0]).toBe('Start 0');
+});
+
+test('lists a bus stop along the trail but not one at its trailhead', () => {
+  const pois = [
+    createPoi('parking', [0, 0], { category: 'parking' }),
+    createPoi('trailhead-stop', [20, 0], { category: 'transit', rank: 8 }),
+    createPoi('midway-stop', [500, 0], { category: 'transit', rank: 8 }),
+  ];
+
+  expect(listPoints({ pois })).toEqual(['parking 0', 'midway-stop 500', 'End 1000']);
+});
+
 test('lists a lake where the trail first reaches it', () => {
   expect(listPoints({ lakes: LAKES })).toEqual(['Start 0', 'Lampi 590', 'End 1000']);
 });
