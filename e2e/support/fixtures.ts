@@ -5,8 +5,9 @@ import { simulateLargeText } from './simulateLargeText';
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 
-export const test = base.extend<{ app: AppDriver }>({
-  async app({ page, context, locale }, provideFixture, testInfo) {
+export const test = base.extend<{ app: AppDriver; expectedErrorPattern: RegExp | null }>({
+  expectedErrorPattern: [null, { option: true }],
+  async app({ page, context, locale, expectedErrorPattern }, provideFixture, testInfo) {
     const problems: string[] = [];
     await context.route(
       (url) => url.protocol.startsWith('http') && !LOOPBACK_HOSTNAMES.includes(url.hostname),
@@ -26,7 +27,7 @@ export const test = base.extend<{ app: AppDriver }>({
 
     await provideFixture(new AppDriver(page, testInfo.project.name, locale?.slice(0, 2) ?? 'en'));
 
-    expect(problems).toEqual([]);
+    expect(problems.filter((problem) => !expectedErrorPattern?.test(problem))).toEqual([]);
   },
 });
 
