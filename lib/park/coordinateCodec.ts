@@ -9,12 +9,20 @@ const VALUES_PER_COORDINATE = 3;
 
 /** Returns integer lat, lon and ele triples: the first absolute, the others relative to the last. */
 export function encodeCoordinates(path: readonly Coordinate[]): number[] {
-  const units = path.flatMap(({ lat, lon, ele }) => [
-    Math.round(lat * UNITS_PER_DEGREE),
-    Math.round(lon * UNITS_PER_DEGREE),
-    Math.round(ele * ELEVATION_UNITS_PER_METRE),
-  ]);
-  return units.map((value, index) => value - (units[index - VALUES_PER_COORDINATE] ?? 0));
+  const deltas: number[] = [];
+  let previousLat = 0;
+  let previousLon = 0;
+  let previousEle = 0;
+  for (const coordinate of path) {
+    const lat = Math.round(coordinate.lat * UNITS_PER_DEGREE);
+    const lon = Math.round(coordinate.lon * UNITS_PER_DEGREE);
+    const ele = Math.round(coordinate.ele * ELEVATION_UNITS_PER_METRE);
+    deltas.push(lat - previousLat, lon - previousLon, ele - previousEle);
+    previousLat = lat;
+    previousLon = lon;
+    previousEle = ele;
+  }
+  return deltas;
 }
 
 /**
