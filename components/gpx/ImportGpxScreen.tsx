@@ -6,6 +6,7 @@ import { useRequirePass } from '@/components/pass/useRequirePass';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 
+import { DraftRow } from './DraftRow';
 import { ImportErrorMessage } from './ImportErrorMessage';
 import { ImportIntroduction } from './ImportIntroduction';
 import { ImportProgress } from './ImportProgress';
@@ -44,6 +45,7 @@ export function ImportGpxScreen(): ReactElement {
         />
       }
     >
+      {isFirstFile && <DraftRow />}
       {isFirstFile && <ImportIntroduction />}
       {state.status === 'failed' && (
         <ImportErrorMessage error={state.error} fileName={state.fileName} />

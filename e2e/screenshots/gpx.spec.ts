@@ -61,4 +61,6 @@ test('importing GPX', async ({ app, page }) => {
   await pickFile('gpx:chooseFile', 'Places.gpx', wrapGpx(WAYPOINT));
   await page.getByText(app.translate('gpx:waypointsOnly')).waitFor();
   await app.capture('gpx-07-waypoints');
+  await app.navigate('/import-gpx');
+  await app.capture('gpx-08-unsaved');
 });

@@ -37,8 +37,8 @@ export const importedTrackStore = defineStore<ImportedTrackState>((set, get, ser
     const { draft, trackEditor } = get();
     if (!draft) return true;
     await trackEditor.hydrate();
-    if (getStoredCharacterCount([...get().tracks, draft]) > MAX_STORED_CHARACTER_COUNT)
-      return false;
+    const characterCount = getStoredCharacterCount([...get().tracks, draft]);
+    if (characterCount > MAX_STORED_CHARACTER_COUNT) return false;
     await trackEditor.addRecord(draft);
     set({ draft: null });
     return true;

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { FakeDocumentsState } from '@/dev/documents.fake';
 import { formatWatchTrack, wrapGpx } from '@/dev/testing/gpxFixtures';
@@ -60,6 +61,15 @@ describe('import', () => {
     tracks.push({ ...draft!, id: 'large', name: 'x'.repeat(MAX_STORED_CHARACTER_COUNT) });
     await pressButton('Save import');
     expect(screen.getByText(/No room for more imports/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save import' })).toBeOnTheScreen();
+  });
+
+  test('an unsaved import can be reopened after its sheet is closed', async () => {
+    await importFile({ text: wrapGpx(TRACK) });
+    await pressButton('Close');
+    act(() => router.navigate('/import-gpx'));
+    await advanceTime();
+    await pressButton(/Tea & hills.*not saved/);
     expect(screen.getByRole('button', { name: 'Save import' })).toBeOnTheScreen();
   });
 
