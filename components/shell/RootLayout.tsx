@@ -15,10 +15,12 @@ import { ToastHost } from '@/components/ui/ToastHost';
 
 import { AppProviders } from './AppProviders';
 import { useLaunch } from './useLaunch';
+import { usePrepareRouting } from './usePrepareRouting';
 
 export function RootLayout(): ReactElement | null {
   const isReady = useLaunch();
   const isMotionReduced = useReducedMotion();
+  usePrepareRouting(isReady);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
