@@ -1,11 +1,8 @@
-import { PARK_BOUNDS } from '@/lib/map/parkBounds';
 import type { OfflinePacks, PackProgress } from '@/lib/services/OfflinePacks';
 import type { TileProvider } from '@/lib/tiles/tileProviders';
 
 import type { OfflineAreaFailure } from './offlineArea';
-
-/** Below the map's widest view. */
-export const PACK_MIN_ZOOM = 8;
+import { PACK_BOUNDS, PACK_MIN_ZOOM } from './packRegion';
 
 /** MapLibre reports progress in batches of tiles, which take a while on a weak signal. */
 export const STALL_TIMEOUT_MS = 90_000;
@@ -53,7 +50,7 @@ export async function downloadPack(
     {
       name: provider.id,
       styleUrl: provider.packStyleUrl,
-      bounds: PARK_BOUNDS,
+      bounds: PACK_BOUNDS,
       minZoom: PACK_MIN_ZOOM,
       maxZoom: provider.packMaxZoom,
     },

@@ -2,13 +2,13 @@ import { hasPass } from '@/lib/entitlement/entitlement';
 import type { MapStyleId } from '@/lib/map/types';
 import { downloadArea } from '@/lib/offline/downloadArea';
 import { getDownloadBlocker } from '@/lib/offline/getDownloadBlocker';
+import { hasStoredTiles } from '@/lib/offline/hasStoredTiles';
 import {
   createDownloadingArea,
   type OfflineArea,
   storedOfflineAreas,
   toFailedArea,
 } from '@/lib/offline/offlineArea';
-import { reconcileArea } from '@/lib/offline/reconcileArea';
 import type { PackProgress } from '@/lib/services/OfflinePacks';
 import type { TileProviderId } from '@/lib/tiles/tileProviders';
 
@@ -55,6 +55,17 @@ export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, service
     );
   }
 
+  async function reconcileAreas(): Promise<void> {
+    const readyAreas = Object.values(get().areas).filter((area) => area?.status === 'ready');
+    if (readyAreas.length === 0) return;
+    // A failed listing is no evidence that a pack is gone.
+    const packs = await offlinePacks.listPacks().catch(() => null);
+    if (!packs) return;
+    for (const area of readyAreas) {
+      if (!hasStoredTiles(area, packs)) putArea(toFailedArea(area, 'missing'));
+    }
+  }
+
   async function loadAreas(): Promise<void> {
     const areas = await storedOfflineAreas.readAll(services);
     set({ areas: Object.fromEntries(areas.map((area) => [area.id, area])), isHydrated: true });
@@ -63,14 +74,7 @@ export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, service
       putArea(toFailedArea(area, 'interrupted'));
       await deletePack(area.id);
     }
-    if (areas.every(({ status }) => status !== 'ready')) return;
-
-    // A failed listing is no evidence that a pack is gone.
-    const packs = await offlinePacks.listPacks().catch(() => null);
-    for (const area of areas) {
-      const reconciled = packs ? reconcileArea(area, packs) : area;
-      if (reconciled !== area) putArea(reconciled);
-    }
+    await reconcileAreas();
   }
 
   function isDownloadAllowed(): boolean {
@@ -114,8 +118,11 @@ export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, service
     cancelDownload: () => download?.abort(),
 
     async deleteArea(id) {
+      await get().hydrate();
       const isDeleted = await deletePack(id);
       if (isDeleted) removeArea(id);
+      // A deletion can fail after the pack is gone, which must not leave the area ready.
+      else await reconcileAreas();
       return isDeleted;
     },
   };

@@ -160,3 +160,14 @@ test('an area stays when its pack cannot be deleted', async () => {
   expect(await getState().deleteArea('vector')).toBe(false);
   expect(getState().areas.vector?.status).toBe('ready');
 });
+
+test('field case: a deletion that fails after removing the pack leaves no ready area', async () => {
+  const { services, downloadTopo, getState } = await setUpStores();
+  await downloadTopo();
+  services.offlinePacks.deletePack = async () => {
+    services.offlinePacks.controls.setState({ packs: [] });
+    throw new Error('clearAmbientCache failed');
+  };
+  await getState().deleteArea('vector');
+  expect(getState().areas.vector).toMatchObject({ status: 'failed', failure: 'missing' });
+});
