@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +36,7 @@ export function MapTopBar({ sheet }: { sheet: SheetRoute | null }): ReactElement
 
 function FullBar(): ReactElement {
   const { t } = useTranslation('map');
+  const [hasWarnings, setHasWarnings] = useState(false);
   return (
     <>
       <View style={styles.row}>
@@ -48,8 +49,15 @@ function FullBar(): ReactElement {
           onPress={() => router.navigate('/settings')}
         />
       </View>
-      <Warnings />
-      <OfflineBanner />
+      <View
+        testID="map-warnings"
+        onLayout={(event) => setHasWarnings(event.nativeEvent.layout.height > 0)}
+        style={[styles.warnings, !hasWarnings && styles.emptyWarnings]}
+      >
+        <Warnings />
+      </View>
+      {/* The least urgent banner: together with another, it would cover half of a small map. */}
+      {!hasWarnings && <OfflineBanner />}
       <LocationReadout />
     </>
   );
@@ -92,5 +100,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  warnings: { gap: SPACING.sm, pointerEvents: 'box-none' },
+  // Cancels the bar's gap, which also applies to a child of zero height.
+  emptyWarnings: { marginBottom: -SPACING.sm },
   readout: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -10,6 +10,7 @@ import { useIsForeground, useIsOnline } from '@/lib/stores/deviceStore';
 import { offlineAreaStore } from '@/lib/stores/offlineAreaStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { SPACING } from '@/lib/theme/layout';
+import { TILE_PROVIDER_IDS } from '@/lib/tiles/tileProviders';
 
 import { DownloadBlockerNote } from './DownloadBlockerNote';
 import { OfflineAreaCard } from './OfflineAreaCard';
@@ -32,6 +33,9 @@ export function OfflineAreaScreen(): ReactElement {
 
   const blocker = getDownloadBlocker({ hasPass, isOnline, freeBytes });
   const isBusy = Object.values(areas).some((area) => area?.status === 'downloading');
+  const hasAreaToDownload = TILE_PROVIDER_IDS.some(
+    (id) => areas[id] === undefined || areas[id].status === 'failed',
+  );
 
   return (
     <Screen title={t('title')}>
@@ -39,7 +43,7 @@ export function OfflineAreaScreen(): ReactElement {
         <AppText variant="support" color="textSecondary">
           {t('intro')}
         </AppText>
-        {blocker && <DownloadBlockerNote blocker={blocker} />}
+        {blocker && hasAreaToDownload && <DownloadBlockerNote blocker={blocker} />}
         <OfflineAreaCard styleId="topo" isBlocked={blocker !== null} isBusy={isBusy} />
         <OfflineAreaCard styleId="satellite" isBlocked={blocker !== null} isBusy={isBusy} />
         {freeBytes !== null && (

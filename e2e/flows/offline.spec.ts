@@ -18,3 +18,16 @@ test('a downloaded area replaces the offline banner, also after a reload', async
   await app.waitForMap();
   await expect(banner).toBeHidden();
 });
+
+test('the offline banner is hidden while the battery banner shows', async ({ app, page }) => {
+  const banner = page.getByText('Map background needs internet');
+  await app.open();
+  await expect(banner).toBeVisible();
+
+  await app.setFake('battery', { levelPct: 15 });
+  await expect(page.getByText(/^Battery 15%/)).toBeVisible();
+  await expect(banner).toBeHidden();
+
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(banner).toBeVisible();
+});

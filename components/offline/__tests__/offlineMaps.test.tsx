@@ -17,6 +17,10 @@ async function pressControl(name: string | RegExp, role = 'button'): Promise<voi
   await advanceTime();
 }
 
+function setWarningsHeight(height: number): void {
+  fireEvent(screen.getByTestId('map-warnings'), 'layout', { nativeEvent: { layout: { height } } });
+}
+
 /** The provider tiles that the map draws, each as its source type and URL template. */
 function getTileSources({ services }: { services: FakeServices }): string[] {
   const { sources } = services.map.controls.getState().props!;
@@ -90,6 +94,14 @@ describe('tiles', () => {
     expect(screen.getByText(BANNER)).toBeOnTheScreen();
   });
 
+  test('the banner is hidden while another banner has a height, and returns after it', async () => {
+    await renderApp();
+    setWarningsHeight(64);
+    expect(screen.queryByText(BANNER)).toBeNull();
+    setWarningsHeight(0);
+    expect(screen.getByText(BANNER)).toBeOnTheScreen();
+  });
+
   test('the chosen style is drawn, also after a restart', async () => {
     const app = await renderWithTiles('available');
     await pressControl('Map layers');
@@ -110,6 +122,16 @@ describe('offline area', () => {
     await renderApp({ url: '/offline-area', hasPass: true });
     expect(screen.getByText('Needs internet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: DOWNLOAD })).toBeDisabled();
+  });
+
+  test('offline with every area ready, nothing asks for internet', async () => {
+    const { services } = await renderWithReadyArea();
+    await pressControl('Download: Satellite');
+    await advanceTime(FAKE_DOWNLOAD_DURATION_MS);
+    act(() => services.network.controls.setState({ isOnline: false }));
+    await advanceTime();
+    expect(screen.getAllByText('Ready offline')).toHaveLength(2);
+    expect(screen.queryByText('Needs internet')).toBeNull();
   });
 
   test('space that ran out after the screen opened is reported', async () => {
