@@ -26,6 +26,7 @@ interface PurchaseState {
 
 export const purchaseStore = defineStore<PurchaseState>((set, get, services) => {
   const { billing } = services;
+  let latestRequest: Promise<PurchaseNotice | null> | undefined;
 
   // A pass that arrives by any route, such as an approved payment, makes the notice obsolete.
   entitlementStore.getStore(services).subscribe(({ entitlement }) => {
@@ -40,11 +41,12 @@ export const purchaseStore = defineStore<PurchaseState>((set, get, services) => 
     if (get().operation) return;
     set({ operation, notice: null });
     const request = sendRequest().catch(() => 'unreachable' as const);
+    latestRequest = request;
     const notice = await withTimeout(request, timeoutMs).catch(() => 'unreachable' as const);
     set({ operation: null, notice });
-    // An answer that arrives after the timeout corrects the notice.
+    // An answer that arrives after the timeout corrects the notice of its own request.
     void request.then((lateNotice) => {
-      if (!get().operation) set({ notice: lateNotice });
+      if (request === latestRequest) set({ notice: lateNotice });
     });
   }
 

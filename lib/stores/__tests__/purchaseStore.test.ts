@@ -108,3 +108,13 @@ test('a purchase that completes after the timeout is granted', async () => {
   expect(getEntitlementState()).toBe('active');
   expect(getPurchase().notice).toBeNull();
 });
+
+test('a price that arrives after its timeout keeps the notice of a later request', async () => {
+  const { services, getPurchase } = setUpStores({ delayMs: 2 * PRODUCT_TIMEOUT_MS });
+  void getPurchase().loadProduct();
+  await jest.advanceTimersByTimeAsync(PRODUCT_TIMEOUT_MS);
+  services.billing.controls.setState({ delayMs: 0 });
+  await getPurchase().restorePass();
+  await jest.advanceTimersByTimeAsync(PRODUCT_TIMEOUT_MS);
+  expect(getPurchase().notice).toBe('not_found');
+});
