@@ -49,7 +49,7 @@ async function renderTrial() {
 }
 
 describe('trial', () => {
-  test('acceptance 3: the trial shows the profile, and after 60 minutes it locks for good', async () => {
+  test('acceptance 3: the trial shows the profile, and after 60 minutes it locks permanently', async () => {
     const app = await renderApp();
     await app.openSheet({ type: 'trail', trailId: 'haukankierros' });
     await pressButton(UNLOCK);

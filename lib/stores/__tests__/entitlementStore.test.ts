@@ -33,7 +33,7 @@ async function startTrial() {
 
 beforeEach(() => void jest.useFakeTimers());
 
-test('the trial runs on while the app is closed', async () => {
+test('the trial time elapses while the app is closed', async () => {
   const { services } = await startTrial();
   const getState = await launchStore(services, 18);
   expect(getTrialRemainingMinutes(getState().entitlement)).toBe(42);
