@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { isSameMeasurement } from '@/lib/saved/recordEquality';
+import { hasWaypoints } from '@/lib/saved/recordEquality';
 import type { SavedMeasurementDraft } from '@/lib/saved/savedRecords';
 import { savedStore } from '@/lib/stores/savedStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -14,7 +14,7 @@ export function useSaveMeasurement(draft: SavedMeasurementDraft | null): SaveTog
   const savedMeasurement = useAppStore(
     savedStore,
     ({ measurements }) =>
-      draft && measurements.find((measurement) => isSameMeasurement(measurement, draft)),
+      draft && measurements.find((measurement) => hasWaypoints(measurement, draft.waypoints)),
   );
 
   return {

@@ -1,5 +1,6 @@
 import type { LatLon } from '@/lib/geo/types';
 import { decodeTrackGeometry } from '@/lib/gpx/trackGeometry';
+import { getSavedWaypoints } from '@/lib/measure/getSavedWaypoints';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 
 import type { SavedEntry } from './savedEntries';
@@ -12,7 +13,7 @@ export function getEntryPaths(entry: SavedEntry): LatLon[][] {
     case 'place':
       return [];
     case 'measurement': {
-      const route = getRoutingEngine().measureWaypoints(entry.record.waypoints);
+      const route = getRoutingEngine().measureWaypoints(getSavedWaypoints(entry.record));
       return route.status === 'ok' ? [route.geometry] : [];
     }
     case 'track':

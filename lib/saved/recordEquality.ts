@@ -1,18 +1,23 @@
 import type { LatLon } from '@/lib/geo/types';
+import { getSavedWaypoints } from '@/lib/measure/getSavedWaypoints';
 import type { Waypoint } from '@/lib/routing/types';
 
-import type { SavedMeasurementDraft, SavedPlaceDraft } from './savedRecords';
+import type { SavedMeasurement, SavedPlaceDraft } from './savedRecords';
 
 /** A POI matches by id, because a later data build may move it. */
 export function isSamePlace(first: SavedPlaceDraft, second: SavedPlaceDraft): boolean {
   return first.poiId || second.poiId ? first.poiId === second.poiId : isSamePosition(first, second);
 }
 
-export function isSameMeasurement(
-  first: SavedMeasurementDraft,
-  second: SavedMeasurementDraft,
+export function hasWaypoints(
+  measurement: SavedMeasurement,
+  waypoints: readonly Waypoint[],
 ): boolean {
-  return isSameSequence(first.waypoints, second.waypoints, isSameWaypoint);
+  return isSameSequence(getSavedWaypoints(measurement), waypoints, isSameWaypoint);
+}
+
+export function isSameMeasurement(first: SavedMeasurement, second: SavedMeasurement): boolean {
+  return hasWaypoints(first, getSavedWaypoints(second));
 }
 
 function isSameWaypoint(first: Waypoint, second: Waypoint): boolean {

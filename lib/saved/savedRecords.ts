@@ -21,8 +21,8 @@ const savedMeasurementSchema = z.object({
   name: nameSchema,
   start: latLonSchema,
   end: latLonSchema,
-  /** Every waypoint in order, `start` and `end` included. */
-  waypoints: z.array(waypointSchema).min(2),
+  /** Every waypoint in order, `start` and `end` included. Read it with `getSavedWaypoints`. */
+  waypoints: z.array(waypointSchema).min(2).optional(),
   distanceM: z.number(),
   ascentM: z.number(),
   descentM: z.number(),
@@ -42,7 +42,9 @@ export type SavedMeasurement = z.infer<typeof savedMeasurementSchema>;
 export type SavedTrail = z.infer<typeof savedTrailSchema>;
 
 export type SavedPlaceDraft = Omit<SavedPlace, 'id' | 'createdAt'>;
-export type SavedMeasurementDraft = Omit<SavedMeasurement, 'id' | 'createdAt' | 'start' | 'end'>;
+export type SavedMeasurementDraft = Required<
+  Omit<SavedMeasurement, 'id' | 'createdAt' | 'start' | 'end'>
+>;
 
 export const storedPlaces = defineStoredCollection({
   key: 'savedPlaces',

@@ -96,6 +96,14 @@ describe('the list', () => {
     expect(screen.getByText('3.1 km · 50 min')).toBeOnTheScreen();
   });
 
+  it('shows a measurement that has only a start and an end', async () => {
+    const services = createFakeServices();
+    const measurement = { ...createSavedMeasurement(1), waypoints: undefined };
+    await storedMeasurements.put(services, measurement.id, measurement);
+    await renderApp({ url: '/saved', services });
+    expect(screen.getByText('Measurement 1')).toBeOnTheScreen();
+  });
+
   it('opens a place on the map', async () => {
     const app = await renderSavedPlaces(1);
     await pressButton(/^Place 1, Place/);
