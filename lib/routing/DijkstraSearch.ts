@@ -1,5 +1,8 @@
 import FlatQueue from 'flatqueue';
 
+import type { LatLon } from '@/lib/geo/types';
+
+import { createCostBound } from './createCostBound';
 import type { EdgePosition, EdgeSpan, Network } from './types';
 
 /** The parent edge of a node that is unreached, or reached directly from the source. */
@@ -13,35 +16,45 @@ export class DijkstraSearch {
   /** The lowest known cost of each node. It is final once the node is in `settledNodes`. */
   readonly nodeCosts: Float64Array;
   readonly parentEdges: Int32Array;
-  /** In order of cost, so every node comes after its parent. Dead ends are left out. */
+  /** Every node comes after its parent. Dead ends are left out. */
   readonly settledNodes: number[] = [];
   private readonly queue = new FlatQueue<number>();
+  private readonly isSettled: Uint8Array;
+  private readonly getCostBound: ((node: number) => number) | undefined;
 
-  /** `edgeCosts` holds the cost of each whole edge. A part of an edge costs proportionally less. */
+  /**
+   * `edgeCosts` holds the cost of each whole edge, which is at least its length. A part of an edge
+   * costs proportionally less. With a `goal`, nodes towards it are settled first (the A* order),
+   * and the search answers queries for that position only.
+   */
   constructor(
     private readonly network: Network,
     private readonly edgeCosts: Float64Array,
     private readonly source: EdgePosition,
+    goal?: LatLon,
   ) {
     this.nodeCosts = new Float64Array(network.nodeCoordinates.length).fill(Infinity);
     this.parentEdges = new Int32Array(network.nodeCoordinates.length).fill(NO_EDGE);
+    this.isSettled = new Uint8Array(network.nodeCoordinates.length);
+    this.getCostBound = goal && createCostBound(network, goal);
     for (const node of this.getEdgeNodes(source)) {
       this.nodeCosts[node] = this.getSpanCost(this.getSpanToNode(source, node));
-      this.queue.push(node, this.nodeCosts[node]);
+      this.queue.push(node, this.nodeCosts[node] + (this.getCostBound?.(node) ?? 0));
     }
   }
 
   /** Settles the nodes that cost at most `maxCost`, but stops after `stopNodeA` or `stopNodeB`. */
   settleNodes(maxCost: number, stopNodeA = -1, stopNodeB = -1): void {
     const { firstArcs, arcEdges, arcTargetNodes } = this.network;
-    const { edgeCosts, nodeCosts, parentEdges, settledNodes, queue } = this;
-    while (queue.length > 0) {
-      const cost = queue.peekValue()!;
-      if (cost > maxCost) return;
+    const { edgeCosts, nodeCosts, parentEdges, settledNodes, isSettled, queue, getCostBound } =
+      this;
+    while (queue.length > 0 && queue.peekValue()! <= maxCost) {
       const node = queue.pop()!;
       // The queue has no decrease-key operation, so it also holds superseded entries.
-      if (cost > nodeCosts[node]) continue;
+      if (isSettled[node] === 1) continue;
+      isSettled[node] = 1;
       settledNodes.push(node);
+      const cost = nodeCosts[node];
       for (let arc = firstArcs[node], endArc = firstArcs[node + 1]; arc < endArc; arc++) {
         const neighbour = arcTargetNodes[arc];
         const neighbourCost = cost + edgeCosts[arcEdges[arc]];
@@ -50,7 +63,7 @@ export class DijkstraSearch {
           parentEdges[neighbour] = arcEdges[arc];
           // Almost a third of the nodes are dead ends, from which there is nothing to explore.
           if (firstArcs[neighbour + 1] - firstArcs[neighbour] > 1)
-            queue.push(neighbour, neighbourCost);
+            queue.push(neighbour, neighbourCost + (getCostBound?.(neighbour) ?? 0));
         }
       }
       if (node === stopNodeA || node === stopNodeB) return;

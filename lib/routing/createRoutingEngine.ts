@@ -9,6 +9,7 @@ import { DijkstraSearch } from './DijkstraSearch';
 import { getEdgeCosts } from './getEdgeCosts';
 import { joinRoutes } from './joinRoutes';
 import type {
+  NetworkPoint,
   Route,
   RouteOptions,
   RouteResult,
@@ -26,18 +27,30 @@ export function createRoutingEngine(park: Pick<ParkData, 'graph' | 'trails'>): R
   const snapToNetwork = createEdgeSnapper(park.graph);
   let markedEdgeCosts: Float64Array | undefined;
 
+  function selectEdgeCosts(options?: RouteOptions): Float64Array {
+    if (options?.preference !== 'marked') return network.edgeLengthsM;
+    return (markedEdgeCosts ??= getEdgeCosts(network, MARKED_COST_FACTORS));
+  }
+
   function searchFrom(start: LatLon, options?: RouteOptions): RouteSearch | null {
     const startPoint = snapToNetwork(start);
     if (startPoint === null) return null;
-    const edgeCosts =
-      options?.preference === 'marked'
-        ? (markedEdgeCosts ??= getEdgeCosts(network, MARKED_COST_FACTORS))
-        : network.edgeLengthsM;
-    return createRouteSearch({ network, snapToNetwork }, edgeCosts, startPoint);
+    return createRouteSearch({ network, snapToNetwork }, selectEdgeCosts(options), startPoint);
+  }
+
+  function findRoute(
+    start: NetworkPoint | null,
+    end: NetworkPoint | null,
+    options?: RouteOptions,
+  ): RouteResult {
+    if (start === null || end === null) return { status: 'off_trail' };
+    const search = new DijkstraSearch(network, selectEdgeCosts(options), start, end.coordinate);
+    const spans = search.findPath(end);
+    return spans ? { status: 'ok', ...buildRoute(network, spans) } : { status: 'disconnected' };
   }
 
   function measureRoute(start: LatLon, end: LatLon, options?: RouteOptions): RouteResult {
-    return searchFrom(start, options)?.measureRouteTo(end) ?? { status: 'off_trail' };
+    return findRoute(snapToNetwork(start), snapToNetwork(end), options);
   }
 
   function measureWaypoints(waypoints: readonly Omit<Waypoint, 'name'>[]): WaypointRouteResult {
@@ -51,10 +64,9 @@ export function createRoutingEngine(park: Pick<ParkData, 'graph' | 'trails'>): R
       const parts: Route[] = [];
       for (const position of [...(waypoint.shapingPoints ?? []), waypoint]) {
         const end = snapToNetwork(position);
-        if (start === null || end === null) return { status: 'off_trail', legIndex };
-        const spans = new DijkstraSearch(network, network.edgeLengthsM, start).findPath(end);
-        if (spans === null) return { status: 'disconnected', legIndex };
-        parts.push(buildRoute(network, spans));
+        const part = findRoute(start, end);
+        if (part.status !== 'ok') return { status: part.status, legIndex };
+        parts.push(part);
         start = end;
       }
       legs.push(joinRoutes(parts));

@@ -5,8 +5,8 @@ import { projectOntoPath } from '@/lib/geo/projectOntoPath';
 import type { LatLon } from '@/lib/geo/types';
 import type { ParkData, Poi } from '@/lib/park/types';
 
-/** Wide enough for the short spur that leads from a trail to a rest site. */
-const MAX_PASSING_DISTANCE_M = 50;
+/** A path passes a POI whose access point is this close, which allows for a rest site's spur. */
+export const MAX_PASSING_DISTANCE_M = 120;
 /** A path that turns back passes a POI twice at the same distance, within floating-point error. */
 const TIE_TOLERANCE_M = 0.01;
 

@@ -18,13 +18,11 @@ export function findShapingPoints(
   const distancesM = getCumulativeDistancesM(path);
 
   function isShortestRoute(startIndex: number, endIndex: number): boolean {
-    const search = new DijkstraSearch(
-      network,
-      network.edgeLengthsM,
-      snapToNetwork(path[startIndex])!,
-    );
+    const start = snapToNetwork(path[startIndex])!;
+    const end = snapToNetwork(path[endIndex])!;
+    const search = new DijkstraSearch(network, network.edgeLengthsM, start, end.coordinate);
     const lengthM = distancesM[endIndex] - distancesM[startIndex];
-    return search.findCost(snapToNetwork(path[endIndex])!) > lengthM - LENGTH_TOLERANCE_M;
+    return search.findCost(end) > lengthM - LENGTH_TOLERANCE_M;
   }
 
   function bisectPath(startIndex: number, endIndex: number): LatLon[] {

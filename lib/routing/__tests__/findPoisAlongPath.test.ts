@@ -1,3 +1,4 @@
+import { loadParkData } from '@/lib/park/loadParkData';
 import type { Poi } from '@/lib/park/types';
 
 import { findPoisAlongPath } from '../findPoisAlongPath';
@@ -17,6 +18,16 @@ it('lists POIs in walking order, each at its first pass', () => {
   ]);
 });
 
-it('omits a POI whose access point is 60 m from the path', () => {
-  expect(findPoisAlongPath({ pois: [createPoi('aside', 200, 60)] }, OUT_AND_BACK)).toEqual([]);
+it('omits a POI whose access point is 130 m from the path', () => {
+  expect(findPoisAlongPath({ pois: [createPoi('aside', 200, 130)] }, OUT_AND_BACK)).toEqual([]);
+});
+
+it('lists every campfire site that the details of a trail list', () => {
+  const park = loadParkData();
+  const campfires = park.pois.filter(({ category }) => category === 'campfire');
+  for (const { id, geometry } of park.trails) {
+    const expected = campfires.filter(({ trailIds }) => trailIds.includes(id));
+    const actual = findPoisAlongPath(park, geometry).map(({ poi }) => poi);
+    expect(actual).toEqual(expect.arrayContaining(expected));
+  }
 });

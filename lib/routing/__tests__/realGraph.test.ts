@@ -28,6 +28,18 @@ it('agrees with ngraph.path and turf on the length of every random route', () =>
   }
 });
 
+it.each(['shortest', 'marked'] as const)(
+  'finds the same %s route with a goal as without',
+  (preference) => {
+    for (const { geometry } of routes) {
+      const [start, end] = [geometry[0], geometry[geometry.length - 1]];
+      const expected = requireRoute(engine.searchFrom(start, { preference })!.measureRouteTo(end));
+      const actual = requireRoute(engine.measureRoute(start, end, { preference }));
+      expect(actual.distanceM).toBeCloseTo(expected.distanceM, 3);
+    }
+  },
+);
+
 it('returns the figures of its own geometry', () => {
   for (const route of routes) {
     const expected = measurePath(route.geometry);
