@@ -7,8 +7,6 @@ import { AppText } from '@/components/ui/AppText';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { usePark } from '@/components/ui/usePark';
 import { useFormatter } from '@/lib/i18n/useFormatter';
-import { getLoopWaypoints } from '@/lib/loops/getLoopWaypoints';
-import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 import type { Waypoint } from '@/lib/routing/types';
 import { loopWizardStore } from '@/lib/stores/loopWizardStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -71,7 +69,7 @@ export function ResultsStep({ start }: { start: Waypoint }): ReactElement {
           loop={loop}
           startPoi={startPoi}
           isBest={index === 0}
-          onPress={() => openMeasure(getLoopWaypoints(park, getRoutingEngine(), loop, start.name))}
+          onPress={() => openMeasure(loop.waypoints)}
         />
       ))}
     </View>

@@ -5,6 +5,7 @@ import { describeLoops, type DescribedLoop } from '@/lib/loops/describeLoops';
 import { suggestLoops } from '@/lib/loops/suggestLoops';
 import type { LoopRequest } from '@/lib/loops/types';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
+import type { Waypoint } from '@/lib/routing/types';
 import { settingsStore } from '@/lib/stores/settingsStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
@@ -16,7 +17,7 @@ export function useLoopSuggestions({
   start,
   movingMinutes,
   feature,
-}: Omit<LoopRequest, 'paceKmh'>): DescribedLoop[] | null {
+}: Omit<LoopRequest, 'paceKmh'> & { start: Waypoint }): DescribedLoop[] | null {
   const park = usePark();
   const paceKmh = useAppStore(settingsStore, (state) => state.settings.paceKmh);
   const request = useMemo(
@@ -27,11 +28,10 @@ export function useLoopSuggestions({
 
   useEffect(() => {
     const timer = setTimeout(() => {
-      const result = suggestLoops(park, getRoutingEngine(), request);
-      setResponse({
-        request,
-        loops: result.status === 'ok' ? describeLoops(park, result.loops) : [],
-      });
+      const engine = getRoutingEngine();
+      const result = suggestLoops(park, engine, request);
+      const loops = result.status === 'ok' ? result.loops : [];
+      setResponse({ request, loops: describeLoops(park, engine, loops, request.start.name) });
     }, SEARCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [park, request]);

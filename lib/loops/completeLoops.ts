@@ -11,9 +11,11 @@ import type { LoopCandidate } from './types';
 /** The way back retraces the outbound path only where the alternative is this much longer. */
 const RETRACING_COST_FACTOR = 4;
 /** Reaches the far end of a loop that is mostly on unmarked paths or partly retraced. */
-const MAX_COST_PER_LEVEL_METRE = 1.3;
+const MAX_COST_PER_LEVEL_METRE = 1.75;
 /** Tracing a loop takes time in proportion to its edges, so only the most promising are traced. */
 const MAX_TRACED_LOOP_COUNT = 6;
+/** Penalties that agree this closely differ only by floating-point error. */
+const PENALTY_TOLERANCE = 1e-9;
 
 /**
  * Completes `outboundPath` into loops. One search from its end and one from the start, both
@@ -59,7 +61,10 @@ export function completeLoops(context: LoopContext, outboundPath: EdgeSpan[]): L
     meetings
       .sort((first, second) => first.penalty - second.penalty)
       // The nodes along one loop have the same penalty.
-      .filter(({ penalty }, index) => index === 0 || penalty - meetings[index - 1].penalty > 1e-9)
+      .filter(
+        ({ penalty }, index) =>
+          index === 0 || penalty - meetings[index - 1].penalty > PENALTY_TOLERANCE,
+      )
       .slice(0, MAX_TRACED_LOOP_COUNT)
       .map(({ node }) =>
         evaluateLoop(context, [

@@ -1,17 +1,24 @@
 import { getDistanceM } from '@/lib/geo/getDistanceM';
 import type { ParkData, Poi } from '@/lib/park/types';
+import { DijkstraSearch } from '@/lib/routing/DijkstraSearch';
+import { MAX_PASSING_DISTANCE_M } from '@/lib/routing/findPoisAlongPath';
 import { getEdgeCosts } from '@/lib/routing/getEdgeCosts';
-import type { NetworkPoint, RoutingEngine } from '@/lib/routing/types';
+import type { Network, NetworkPoint, RoutingEngine } from '@/lib/routing/types';
 
 import { getEdgeTotals, type TotalsTable } from './getEdgeTotals';
 import type { LoopFeature, LoopRequest } from './types';
 
-/** A kilometre of road is as unattractive as 3.5 km of marked trail. */
-const LOOP_COST_FACTORS = { marked: 1, unmarked: 1.8, road: 3.5 };
+/** A kilometre of road is as unattractive as 5 km of marked trail. */
+const LOOP_COST_FACTORS = { marked: 1, unmarked: 2.4, road: 5 };
+
+/** A spur winds, so it is longer than the straight line from the trail to its POI. */
+const MAX_SPUR_LENGTH_M = 1.5 * MAX_PASSING_DISTANCE_M;
 
 export interface FeaturePoint {
   poi: Poi;
   point: NetworkPoint;
+  /** The junctions from which a short spur leads to `point`. */
+  nearbyNodes: ReadonlySet<number>;
 }
 
 /** What the steps of one loop request share. */
@@ -33,6 +40,17 @@ function hasFeature(poi: Poi, feature: LoopFeature): boolean {
   return poi.category === feature || (feature === 'campfire' && poi.facilities.includes(feature));
 }
 
+function findNearbyNodes(network: Network, point: NetworkPoint): Set<number> {
+  const search = new DijkstraSearch(network, network.edgeLengthsM, point);
+  search.settleNodes(MAX_SPUR_LENGTH_M);
+  return new Set(
+    search.settledNodes.filter(
+      (node) =>
+        getDistanceM(network.nodeCoordinates[node], point.coordinate) <= MAX_PASSING_DISTANCE_M,
+    ),
+  );
+}
+
 /** Returns null if `request.start` is off the network. */
 export function createLoopContext(
   park: ParkData,
@@ -48,7 +66,7 @@ export function createLoopContext(
     .filter((poi) => getDistanceM(start.coordinate, poi.accessPoint) < levelDistanceM / 2)
     .flatMap((poi) => {
       const point = engine.snapToNetwork(poi.accessPoint);
-      return point === null ? [] : [{ poi, point }];
+      return point ? [{ poi, point, nearbyNodes: findNearbyNodes(engine.network, point) }] : [];
     });
   const edgeCosts = getEdgeCosts(engine.network, LOOP_COST_FACTORS);
   const edgeTotals = getEdgeTotals(engine.network, start.coordinate, request.paceKmh);

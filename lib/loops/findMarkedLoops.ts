@@ -13,7 +13,7 @@ import { MAX_REPEATED_FRACTION, MAX_TIME_ERROR } from './loopPenalty';
 import type { LoopCandidate } from './types';
 
 /** Following one marking all the way is worth more than a slightly rounder or better timed loop. */
-const MARKED_LOOP_BONUS = 0.5;
+const MARKED_LOOP_BONUS = 0.8;
 
 /** Returns the edges of `trail` in walking order. A trail consists of whole edges. */
 function getTrailSpans({ network, snapToNetwork }: RoutingEngine, { geometry }: Trail): EdgeSpan[] {

@@ -12,9 +12,11 @@ const MAX_FEATURE_PATH_COUNT = 5;
 const SECTOR_COUNT = 12;
 /** The outbound path is the first of the three sides of a loop. */
 const IDEAL_TIME_FRACTION = 1 / 3;
+/** Where paths lead in few directions only, longer and shorter ones make up the count. */
+const SECTOR_TIME_FRACTIONS = [IDEAL_TIME_FRACTION, 1 / 2, 1 / 6];
 const MAX_TIME_FRACTION_ERROR = 0.12;
 /** Reaches the longest outbound path, also where it is mostly on roads. */
-const MAX_COST_PER_LEVEL_METRE = 1.1;
+const MAX_COST_PER_LEVEL_METRE = 1.5;
 
 /** True if `node` has an edge that is not part of the tree, which means that it lies on a cycle. */
 function isOnCycle(network: Network, { search }: SearchTree, node: number): boolean {
@@ -27,12 +29,16 @@ function isOnCycle(network: Network, { search }: SearchTree, node: number): bool
   return false;
 }
 
-/** Returns the most attractive path into each compass sector, best first. */
-function findSectorPaths({ engine, request, start }: LoopContext, tree: SearchTree): EdgeSpan[][] {
+/** Returns the best path of about `timeFraction` of the time into each compass sector, best first. */
+function findSectorPaths(
+  { engine, request, start }: LoopContext,
+  tree: SearchTree,
+  timeFraction: number,
+): EdgeSpan[][] {
   const { search, nodeTotals } = tree;
   const bestBySector = new Map<number, { node: number; penalty: number }>();
   for (const node of search.settledNodes) {
-    const error = Math.abs(nodeTotals.minutes[node] / request.movingMinutes - IDEAL_TIME_FRACTION);
+    const error = Math.abs(nodeTotals.minutes[node] / request.movingMinutes - timeFraction);
     if (error > MAX_TIME_FRACTION_ERROR || !isOnCycle(engine.network, tree, node)) continue;
     const bearingDeg = getBearingDeg(start.coordinate, engine.network.nodeCoordinates[node]);
     const sector = Math.floor((bearingDeg / 360) * SECTOR_COUNT);
@@ -69,6 +75,10 @@ function findFeaturePaths(context: LoopContext, { search }: SearchTree): EdgeSpa
 export function findOutboundPaths(context: LoopContext): EdgeSpan[][] {
   const maxCost = context.levelDistanceM * MAX_COST_PER_LEVEL_METRE;
   const tree = growSearchTree(context, context.edgeCosts, context.start, maxCost);
-  const paths = [...findFeaturePaths(context, tree), ...findSectorPaths(context, tree)];
+  const paths = findFeaturePaths(context, tree);
+  for (const timeFraction of SECTOR_TIME_FRACTIONS) {
+    if (paths.length >= MAX_OUTBOUND_PATH_COUNT) break;
+    paths.push(...findSectorPaths(context, tree, timeFraction));
+  }
   return paths.slice(0, MAX_OUTBOUND_PATH_COUNT);
 }

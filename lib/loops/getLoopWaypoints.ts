@@ -1,25 +1,21 @@
 import { findSegmentIndex, getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
-import type { ParkData } from '@/lib/park/types';
+import type { PoiAlongPath } from '@/lib/routing/findPoisAlongPath';
 import { findShapingPoints } from '@/lib/routing/findShapingPoints';
-import type { RoutingEngine, Waypoint } from '@/lib/routing/types';
-
-import { findLoopHighlights } from './findLoopHighlights';
-import type { Loop } from './types';
+import type { Route, RoutingEngine, Waypoint } from '@/lib/routing/types';
 
 /** One waypoint in each third of the loop, so that an edit changes only a part of it. */
 const SECTION_COUNT = 3;
 
-/** Returns waypoints for which `measureWaypoints` gives exactly the route of `loop`. */
+/** Returns waypoints for which `measureWaypoints` gives exactly the closed `route`. */
 export function getLoopWaypoints(
-  park: ParkData,
   engine: RoutingEngine,
-  loop: Loop,
+  route: Route,
+  highlights: readonly PoiAlongPath[],
   startName: string | null,
 ): Waypoint[] {
-  const { geometry, distanceM } = loop.route;
+  const { geometry, distanceM } = route;
   const distancesM = getCumulativeDistancesM(geometry);
   const sectionLengthM = distanceM / SECTION_COUNT;
-  const highlights = findLoopHighlights(park, loop);
 
   const innerVertices = Array.from({ length: SECTION_COUNT }, (_, sectionIndex) => {
     const highlight = highlights.find(

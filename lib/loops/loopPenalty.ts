@@ -2,10 +2,12 @@
 export const MAX_TIME_ERROR = 0.15;
 /** At most this fraction of a loop's length repeats ground already walked. */
 export const MAX_REPEATED_FRACTION = 0.25;
+/** With more of its length on roads than this, a loop is not a hike. */
+export const MAX_ROAD_FRACTION = 1 / 3;
 
-/** The weights are in units of the mean cost factor, which runs from 1 (marked) to 3.5 (road). */
-const TIME_ERROR_WEIGHT = 2;
-const REPEATED_FRACTION_WEIGHT = 3;
+/** The weights are in units of the mean cost factor, which runs from 1 (marked) to 5 (road). */
+const TIME_ERROR_WEIGHT = 2.5;
+const REPEATED_FRACTION_WEIGHT = 5;
 const ROUNDNESS_WEIGHT = 0.9;
 
 export interface LoopQualities {

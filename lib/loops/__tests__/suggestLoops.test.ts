@@ -15,9 +15,10 @@ import {
 import { createRoutingEngine } from '@/lib/routing/createRoutingEngine';
 import { findPoisAlongPath } from '@/lib/routing/findPoisAlongPath';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
+import { getSurfaceBreakdown } from '@/lib/routing/getSurfaceBreakdown';
 import type { Waypoint } from '@/lib/routing/types';
 
-import { getLoopWaypoints } from '../getLoopWaypoints';
+import { describeLoops } from '../describeLoops';
 import { suggestLoops } from '../suggestLoops';
 import { LOOP_FEATURES, type Loop, type LoopFeature, type LoopResult } from '../types';
 
@@ -62,6 +63,9 @@ describe('from every parking place, for 1 to 4 hours', () => {
   const suggestions = responses.flatMap(({ loops, ...request }) =>
     loops.map((loop) => ({ loop, ...request })),
   );
+  const descriptionsByRequest = responses.map(({ loops }) =>
+    describeLoops(park, engine, loops, 'Start'),
+  );
 
   it('answers at least 90% of the requests', () => {
     const successCount = responses.filter(({ loops }) => loops.length > 0).length;
@@ -93,6 +97,26 @@ describe('from every parking place, for 1 to 4 hours', () => {
     }
   });
 
+  it('keeps at least two thirds of every loop off roads', () => {
+    for (const { loop } of suggestions) {
+      expect(getSurfaceBreakdown(loop.route).road / loop.route.distanceM).toBeLessThanOrEqual(
+        1 / 3,
+      );
+    }
+  });
+
+  it('leads no loop into a restriction zone', () => {
+    const routeEdges = suggestions.flatMap(({ loop }) => loop.route.edges);
+    expect(routeEdges.filter(({ edge }) => edge.isRestricted)).toEqual([]);
+  });
+
+  it('titles no two loops of a request after the same POI', () => {
+    for (const descriptions of descriptionsByRequest) {
+      const titlePois = descriptions.flatMap(({ titlePoi }) => titlePoi ?? []);
+      expect(new Set(titlePois).size).toBe(titlePois.length);
+    }
+  });
+
   it('offers loops that share at most half of the shorter one', () => {
     for (const { loops } of responses) {
       for (const [index, first] of loops.entries()) {
@@ -110,12 +134,11 @@ describe('from every parking place, for 1 to 4 hours', () => {
   });
 
   it('gives every loop waypoints that measure to the same figures, in both directions', () => {
-    for (const { loop } of suggestions) {
-      const waypoints = getLoopWaypoints(park, engine, loop, 'Start');
+    for (const { route, waypoints } of descriptionsByRequest.flat()) {
       const expected = {
-        distanceM: expect.closeTo(loop.route.distanceM, 2),
-        ascentM: expect.closeTo(loop.route.ascentM, 2),
-        descentM: expect.closeTo(loop.route.descentM, 2),
+        distanceM: expect.closeTo(route.distanceM, 2),
+        ascentM: expect.closeTo(route.ascentM, 2),
+        descentM: expect.closeTo(route.descentM, 2),
       };
       expect(requireRoute(engine.measureWaypoints(waypoints))).toMatchObject(expected);
       expect(
@@ -135,6 +158,11 @@ it('offers a marked loop that fits first, with the figures of the trail', () => 
   expect(loop.trail?.id).toBe(trail.id);
   expect(loop.route.distanceM).toBeCloseTo(trail.lengthM, 2);
   expect(loop.route.ascentM).toBeCloseTo(trail.ascentM, 2);
+});
+
+it.each(LOOP_FEATURES)('offers a marked loop whose %s lies on a spur', (feature) => {
+  const start = findPoi(park, 'valklammentie-parking')!.accessPoint;
+  expect(getLoops(start, 1, feature).map(({ trail }) => trail?.id)).toContain('klassarinkierros');
 });
 
 it.each(LOOP_FEATURES)('passes a %s on every loop that asks for one', (feature) => {
@@ -177,6 +205,14 @@ describe('on a network of one square with 1,125 m sides', () => {
     expect(
       suggestOn(SIDES.map((side, index) => ({ ...side, isRestricted: index === 2 }))).status,
     ).toBe('no_loop');
+  });
+
+  it('offers no loop that is half road', () => {
+    const sides = SIDES.map((side, index): TestEdge => ({
+      ...side,
+      wayType: index < 2 ? 'road' : 'path',
+    }));
+    expect(suggestOn(sides).status).toBe('no_loop');
   });
 
   it('reports a start that is off trail', () => {
