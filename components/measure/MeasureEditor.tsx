@@ -1,14 +1,10 @@
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ElevationProfile } from '@/components/trails/ElevationProfile';
 import { RouteStats } from '@/components/trails/RouteStats';
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { getRouteCameraTarget } from '@/lib/measure/getRouteCameraTarget';
 import { getRouteOverlay } from '@/lib/measure/getRouteOverlay';
@@ -23,7 +19,9 @@ import { MeasureActions } from './MeasureActions';
 import { MeasureHeaderActions } from './MeasureHeaderActions';
 import { MeasureMessage } from './MeasureMessage';
 import { openWaypointPicker } from './openWaypointPicker';
+import { RouteButtons } from './RouteButtons';
 import { RouteDetails } from './RouteDetails';
+import { SuggestLoopRow } from './SuggestLoopRow';
 import { useMeasureMapPress } from './useMeasureMapPress';
 import { useWaypointNames } from './useWaypointNames';
 import { WaypointRow } from './WaypointRow';
@@ -55,6 +53,9 @@ export function MeasureEditor(): ReactElement {
     [isCameraHeld, slots, route],
   );
   const walkableRoute = route && route.distanceM > 0 ? route : null;
+  const routeButtons = walkableRoute && (
+    <RouteButtons name={getRouteName(slots)} route={walkableRoute} waypoints={waypoints} />
+  );
 
   return (
     <Sheet
@@ -64,6 +65,15 @@ export function MeasureEditor(): ReactElement {
       // The first figures make the sheet taller, so framing their route waits for their layout.
       cameraTarget={route && !hasStatsLayout ? null : cameraTarget}
       actions={waypoints.length > 0 && <MeasureActions slots={slots} route={walkableRoute} />}
+      details={
+        walkableRoute && (
+          <>
+            {isTwoPoint && routeButtons}
+            <RouteDetails route={walkableRoute} />
+            <SuggestLoopRow />
+          </>
+        )
+      }
     >
       <MeasureMessage slots={slots} failure={failure} pressOutcome={pressOutcome} />
       {isTwoPoint && (
@@ -87,21 +97,10 @@ export function MeasureEditor(): ReactElement {
       {walkableRoute && (
         <ElevationProfile path={walkableRoute.geometry} height={MINI_PROFILE_HEIGHT} />
       )}
+      {!isTwoPoint && routeButtons}
       {!isTwoPoint && <WaypointTimeline isEditable slots={slots} legsBySlot={legsBySlot} />}
       {route && <ExtendRouteButtons />}
-      {walkableRoute && (
-        <RouteDetails name={getRouteName(slots)} route={walkableRoute} waypoints={waypoints} />
-      )}
-      {waypoints.length !== 1 && (
-        <Card>
-          <ListRow
-            title={t('suggestLoop')}
-            subtitle={t('suggestLoopDetail')}
-            leading={<IconTile icon="material:map-marker-path" />}
-            onPress={() => router.navigate('/suggest-loop')}
-          />
-        </Card>
-      )}
+      {waypoints.length === 0 && <SuggestLoopRow />}
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import {
   type WaypointSlots,
 } from '@/lib/measure/waypointSlots';
 
+import { OffTrailNote } from './OffTrailNote';
 import type { PressOutcomeType } from './useMeasureMapPress';
 
 interface MeasureMessageProps extends Pick<SlotsMeasurement, 'failure'> {
@@ -24,16 +25,7 @@ export function MeasureMessage({
   pressOutcome,
 }: MeasureMessageProps): ReactElement | null {
   const { t } = useTranslation('measure');
-  if (pressOutcome === 'off_trail') {
-    return (
-      <Note
-        tone="error"
-        icon="alert-circle-outline"
-        title={t('offTrail')}
-        text={t('offTrailDetail')}
-      />
-    );
-  }
+  if (pressOutcome === 'off_trail') return <OffTrailNote />;
   if (pressOutcome === 'limit_reached') {
     return (
       <Note

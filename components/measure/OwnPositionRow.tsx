@@ -7,11 +7,12 @@ import { useLocationStatus } from '@/components/location/useLocationStatus';
 import { useRequestLocation } from '@/components/location/useRequestLocation';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { Note } from '@/components/ui/Note';
 import { usePark } from '@/components/ui/usePark';
 import { pickWaypoint } from '@/lib/measure/pickWaypoint';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 import type { Waypoint } from '@/lib/routing/types';
+
+import { OffTrailNote } from './OffTrailNote';
 
 /** Picks the hiker's position. The GPS starts only after a press, and the pick waits for a fix. */
 export function OwnPositionRow({ onPick }: { onPick(waypoint: Waypoint): void }): ReactElement {
@@ -46,14 +47,7 @@ export function OwnPositionRow({ onPick }: { onPick(waypoint: Waypoint): void })
         onPress={requestPosition}
       />
       {isRequested && <LocationStateMessage />}
-      {isFixCurrent && !hasWaypoint && (
-        <Note
-          tone="error"
-          icon="alert-circle-outline"
-          title={t('offTrail')}
-          text={t('picker.positionOffTrail')}
-        />
-      )}
+      {isFixCurrent && !hasWaypoint && <OffTrailNote text={t('picker.positionOffTrail')} />}
     </>
   );
 }

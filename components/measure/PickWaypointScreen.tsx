@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useHasPass } from '@/components/pass/useHasPass';
 import { Screen } from '@/components/ui/Screen';
-import { addSlot, MIN_WAYPOINT_COUNT, setSlot } from '@/lib/measure/waypointSlots';
+import { getSlotPrompt } from '@/lib/measure/getSlotPrompt';
+import { addSlot, setSlot } from '@/lib/measure/waypointSlots';
 import type { Waypoint } from '@/lib/routing/types';
 import { measureStore } from '@/lib/stores/measureStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -21,12 +22,7 @@ export function PickWaypointScreen(): ReactElement {
   const { slots, editSlots } = useAppStore(measureStore, (state) => state);
   const index = Number(useLocalSearchParams<{ index?: string }>().index);
   const isAdding = slots[index] === undefined;
-
-  function getTitle(): string {
-    if (isAdding) return t('addStop');
-    if (index === 0) return t('chooseStart');
-    return t(slots.length === MIN_WAYPOINT_COUNT ? 'chooseEnd' : 'chooseStop');
-  }
+  const title = t(isAdding ? 'addStop' : getSlotPrompt(slots, index));
 
   /** A null `slot` is filled by the next press on the map. */
   function applySlot(slot: Waypoint | null): void {
@@ -34,9 +30,9 @@ export function PickWaypointScreen(): ReactElement {
     openMeasure();
   }
 
-  if (!hasPass) return <PlanningLockedScreen title={getTitle()} />;
+  if (!hasPass) return <PlanningLockedScreen title={title} />;
   return (
-    <Screen title={getTitle()} isScrollable={false}>
+    <Screen title={title} isScrollable={false}>
       <WaypointPicker onPick={applySlot} onPickOnMap={() => applySlot(null)} />
     </Screen>
   );

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PassLockedSheet } from '@/components/pass/PassLockedSheet';
 import { useHasPass } from '@/components/pass/useHasPass';
-import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LatLon } from '@/lib/geo/types';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 
+import { OffTrailNote } from './OffTrailNote';
 import { SnappedPointSheet } from './SnappedPointSheet';
 
 /** The sheet that a long press at `position` opens. */
@@ -23,12 +23,7 @@ export function PointSheet({ position }: { position: LatLon }): ReactElement {
   if (point) return <SnappedPointSheet point={point} />;
   return (
     <Sheet title={t('point.title')}>
-      <Note
-        tone="error"
-        icon="alert-circle-outline"
-        title={t('offTrail')}
-        text={t('offTrailDetail')}
-      />
+      <OffTrailNote />
     </Sheet>
   );
 }

@@ -2,18 +2,15 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FollowButton } from '@/components/follow/FollowButton';
-import { ExportGpxButton } from '@/components/gpx/ExportGpxButton';
 import { LatestStartNote } from '@/components/hike/LatestStartNote';
 import { PoiIcon } from '@/components/trails/PoiIcon';
 import { useMovingMinutes } from '@/components/trails/useMovingMinutes';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { usePark } from '@/components/ui/usePark';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { findPoisAlongPath } from '@/lib/routing/findPoisAlongPath';
-import type { Route, Waypoint } from '@/lib/routing/types';
+import type { Route } from '@/lib/routing/types';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
@@ -21,14 +18,8 @@ import { SurfaceBar } from './SurfaceBar';
 
 const EMPTY_PATH: Route['geometry'] = [];
 
-interface RouteDetailsProps {
-  name: string;
-  route: Route;
-  waypoints: Waypoint[];
-}
-
-/** What a hiker needs once a route is planned: Follow, export, daylight, surfaces and POIs. */
-export function RouteDetails({ name, route, waypoints }: RouteDetailsProps): ReactElement {
+/** The daylight advice, surfaces and POIs of a planned route. */
+export function RouteDetails({ route }: { route: Route }): ReactElement {
   const { t } = useTranslation('measure');
   const { formatKilometres } = useFormatter();
   const park = usePark();
@@ -39,10 +30,6 @@ export function RouteDetails({ name, route, waypoints }: RouteDetailsProps): Rea
   const passedPois = useMemo(() => findPoisAlongPath(park, path), [park, path]);
   return (
     <>
-      <ButtonRow>
-        <FollowButton name={name} path={route.geometry} />
-        <ExportGpxButton name={name} path={route.geometry} waypoints={waypoints} />
-      </ButtonRow>
       <LatestStartNote movingMinutes={movingMinutes} />
       <Section title={t('surfaces.title')}>
         <SurfaceBar route={route} />

@@ -12,12 +12,14 @@ import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
 import { getRouteCameraTarget } from '@/lib/measure/getRouteCameraTarget';
 import { getRouteOverlay } from '@/lib/measure/getRouteOverlay';
+import { getSavedWaypoints } from '@/lib/measure/getSavedWaypoints';
 import { measureSlots } from '@/lib/measure/measureSlots';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 import type { SavedMeasurement } from '@/lib/saved/savedRecords';
 import { savedStore } from '@/lib/stores/savedStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
+import { RouteButtons } from './RouteButtons';
 import { RouteDetails } from './RouteDetails';
 import { useOpenMeasure } from './useOpenMeasure';
 import { WaypointTimeline } from './WaypointTimeline';
@@ -26,7 +28,8 @@ function MeasurementRecordSheet({ measurement }: { measurement: SavedMeasurement
   const { t } = useTranslation('measure');
   const hasPass = useHasPass();
   const openMeasure = useOpenMeasure();
-  const { id, name, waypoints, minutes } = measurement;
+  const { id, name, minutes } = measurement;
+  const waypoints = useMemo(() => getSavedWaypoints(measurement), [measurement]);
   const { route, legsBySlot } = useMemo(
     () => measureSlots(getRoutingEngine(), waypoints),
     [waypoints],
@@ -55,8 +58,9 @@ function MeasurementRecordSheet({ measurement }: { measurement: SavedMeasurement
         <Note tone="warning" icon="alert-circle-outline" text={t('savedMeasurement.notOnMap')} />
       )}
       {route && (hasPass ? <ElevationProfile path={route.geometry} /> : <LockedProfile />)}
-      {route && hasPass && <RouteDetails name={name} route={route} waypoints={waypoints} />}
+      {route && hasPass && <RouteButtons name={name} route={route} waypoints={waypoints} />}
       <WaypointTimeline slots={waypoints} legsBySlot={hasPass ? legsBySlot : []} />
+      {route && hasPass && <RouteDetails route={route} />}
       <DeleteSavedButton kind="measurement" id={id} name={name} />
     </Sheet>
   );

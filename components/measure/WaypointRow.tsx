@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { getSlotPrompt } from '@/lib/measure/getSlotPrompt';
 import { getWaypointLabel, type WaypointSlots } from '@/lib/measure/waypointSlots';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -37,8 +38,7 @@ export function WaypointRow({
   const { getWaypointName } = useWaypointNames();
   const waypoint = slots[index];
   const label = getWaypointLabel(index);
-  const endPrompt = slots.length === 2 ? 'chooseEnd' : 'chooseStop';
-  const name = waypoint ? getWaypointName(waypoint) : t(index === 0 ? 'chooseStart' : endPrompt);
+  const name = waypoint ? getWaypointName(waypoint) : t(getSlotPrompt(slots, index));
   const accessibilityLabel = [t('stopLabel', { label, name }), detail].filter(Boolean).join(', ');
 
   const content = (

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { LANGUAGES } from '@/lib/i18n/languages';
 import { findPoi } from '@/lib/park/findPoi';
 import { findTrail } from '@/lib/park/findTrail';
 import { loadParkData } from '@/lib/park/loadParkData';
@@ -19,7 +20,8 @@ async function pressButton(page: Page, name: string): Promise<void> {
 }
 
 async function pickPoi(app: AppDriver, page: Page, poiId: string, locale?: string): Promise<void> {
-  const { name } = findPoi(loadParkData(locale?.startsWith('fi') ? 'fi' : 'en'), poiId)!;
+  const language = LANGUAGES.find((code) => locale?.startsWith(code));
+  const { name } = findPoi(loadParkData(language), poiId)!;
   await page.getByRole('searchbox', { name: app.translate('measure:picker.search') }).fill(name);
   await pressButton(page, name);
 }

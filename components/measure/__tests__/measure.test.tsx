@@ -221,6 +221,13 @@ describe('stops', () => {
 });
 
 describe('saved measurement', () => {
+  const FIXTURE_FIGURE_LABELS = [
+    'Distance: 3.1\u00a0km',
+    'Moving time: 50\u00a0min',
+    'Up: 83\u00a0m',
+    'Down: 65\u00a0m',
+  ];
+
   it('has the same stops and figures after a restart', async () => {
     const app = await planThreeStops();
     const expected = { stops: getStopLabels(), figures: getFigureLabels() };
@@ -234,6 +241,24 @@ describe('saved measurement', () => {
     expect({ stops: getStopLabels(), figures: getFigureLabels() }).toEqual(expected);
   });
 
+  it('opens unchanged when the record has only a start and an end', async () => {
+    const services = createFakeServices();
+    const measurement = {
+      ...createSavedMeasurement(0),
+      start: START,
+      end: END,
+      waypoints: undefined,
+    };
+    await storedMeasurements.put(services, measurement.id, measurement);
+    const app = await renderApp({ services, hasPass: true });
+    await app.openSheet({ type: 'savedMeasurement', savedMeasurementId: measurement.id });
+
+    expect(getFigureLabels()).toEqual(FIXTURE_FIGURE_LABELS);
+    expect(app.services.map.getFeatures('routes')).toHaveLength(1);
+    await pressButton('Open in Measure');
+    expect(getStopLabels()).toEqual(['Stop A: Haukankierros', 'Stop B: Haukankierros']);
+  });
+
   it('shows its saved figures without the pass', async () => {
     const services = createFakeServices();
     const measurement = createSavedMeasurement(0);
@@ -241,8 +266,6 @@ describe('saved measurement', () => {
     const app = await renderApp({ services });
     await app.openSheet({ type: 'savedMeasurement', savedMeasurementId: measurement.id });
 
-    for (const label of ['Distance: 3.1 km', 'Moving time: 50 min', 'Up: 83 m', 'Down: 65 m']) {
-      expect(screen.getByLabelText(label)).toBeOnTheScreen();
-    }
+    expect(getFigureLabels()).toEqual(FIXTURE_FIGURE_LABELS);
   });
 });

@@ -1,0 +1,12 @@
+import type { LatLon } from '@/lib/geo/types';
+import type { Waypoint } from '@/lib/routing/types';
+
+/** Returns the waypoints of a saved measurement. An older record has only its `start` and `end`. */
+export function getSavedWaypoints(measurement: {
+  start: LatLon;
+  end: LatLon;
+  waypoints?: Waypoint[];
+}): Waypoint[] {
+  const { start, end, waypoints } = measurement;
+  return waypoints ?? [start, end].map(({ lat, lon }) => ({ lat, lon, name: null }));
+}
