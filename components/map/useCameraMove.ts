@@ -13,7 +13,7 @@ export const REFRAME_WINDOW_MS = 700;
 
 interface CameraControl {
   cameraMove: CameraMove | null;
-  /** Hands the camera to the hiker. */
+  /** Ends reframing and location tracking. */
   handleGestureStart(): void;
 }
 

@@ -13,7 +13,7 @@ export interface MapLayout {
 }
 
 const DEFAULT_DURATION_MS = 600;
-/** Room for a pin or a place's disc at the edge of framed bounds. */
+/** Room for a pin or a POI's disc at the edge of framed bounds. */
 const FRAME_MARGIN = 32;
 /** Framed bounds stay above the scale bar and the credit, which are this much higher than the margin. */
 const ORNAMENT_HEIGHT = 24;

@@ -10,6 +10,7 @@ import { createPositionIndex } from '../geometry/createPositionIndex';
 import type { Sources } from '../sources/readSources';
 import { FADE_WIDTH_M } from './fadeShape';
 import { findStretches, type Stretch } from './findStretches';
+import { groupValues } from './groupValues';
 import { joinLines } from './joinLines';
 import { isOnMap, mergeLines, simplifyLine } from './layerGeometry';
 
@@ -62,15 +63,20 @@ export function buildTrailLines({ trails }: ParkData): Feature[] {
 }
 
 /** The lines that carry the trails' names. Beside several lanes a name would be ambiguous. */
-export function buildTrailLabels({ trails }: ParkData): Feature[] {
-  return findTrailStretches(trails)
+export function buildTrailLabels({ trails }: Pick<ParkData, 'trails'>): Feature[] {
+  const markedIds = new Set(trails.filter(isMarkedTrail).map(({ id }) => id));
+  const entries = findTrailStretches(trails)
     .filter(({ markedTrailIds }) => markedTrailIds.length <= 1)
-    .map(({ trailIds: [trailId], markedTrailIds, line }) =>
+    .map(({ trailIds: [trailId], line }): [string, Position[]] => [trailId, line]);
+  // A name must fit on one line, so a trail's adjacent stretches are joined.
+  return groupValues(entries).flatMap(([trailId, lines]) =>
+    joinLines(lines).map((line) =>
       lineString(simplifyLine(line, LABEL_TOLERANCE_M), {
         trailId,
-        isMarked: markedTrailIds.length > 0,
+        isMarked: markedIds.has(trailId),
       }),
-    );
+    ),
+  );
 }
 
 /** The paths and forest roads of the surroundings, which the routing graph leaves out. */

@@ -4,6 +4,7 @@ import type { MapFiles } from '@/lib/services/MapAssets';
 
 import type { MapPalette } from '../mapPalettes';
 import type { MapSource } from '../styleTypes';
+import { ROAD_LABEL_LAYOUT } from './buildRoadLayers';
 import { createFontStack, createTextPaint, interpolateZoom, matchProperty } from './expressions';
 
 /** Each label has the zoom from which it shows; a filter is evaluated at whole zoom levels. */
@@ -24,13 +25,7 @@ export function buildLabelSource({ layerUris }: MapFiles, palette: MapPalette): 
         ...layer,
         id: 'road-labels',
         filter: createFilter('road'),
-        layout: {
-          'symbol-placement': 'line',
-          'symbol-spacing': 360,
-          'text-field': ['get', 'name'],
-          'text-font': createFontStack('medium'),
-          'text-size': interpolateZoom([13, 10], [17, 12]),
-        },
+        layout: { ...ROAD_LABEL_LAYOUT, 'text-field': ['get', 'name'] },
         paint: mutedPaint,
       },
       {

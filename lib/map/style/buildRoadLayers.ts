@@ -1,8 +1,11 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
 import type { MapPalette } from '../mapPalettes';
 import type { MapLayer, MapSlot } from '../styleTypes';
-import { interpolateZoom, lookUpProperty, ROUND_LINE } from './expressions';
+import { createFontStack, interpolateZoom, lookUpProperty, ROUND_LINE } from './expressions';
 
 /** The OpenMapTiles road classes, which the built-in roads use too, and their relative widths. */
 const WIDTH_BY_CLASS = {
@@ -25,6 +28,14 @@ export const IS_ROAD: ExpressionSpecification = [
   true,
   false,
 ];
+
+/** The layout of a road's name, without its `text-field`. */
+export const ROAD_LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'symbol-placement': 'line',
+  'symbol-spacing': 360,
+  'text-font': createFontStack('medium'),
+  'text-size': interpolateZoom([13, 10], [17, 12]),
+};
 
 function createWidth(
   lowZoomWidth: number,

@@ -13,11 +13,11 @@ export function buildSavedPlaceSource(
   savedPlaces: readonly (LatLon & { id: string; name: string; poiId?: string })[],
   palette: MapPalette,
 ): MapSource {
-  const features = savedPlaces.map((place) =>
-    createPointFeature(place, {
+  const features = savedPlaces.map((savedPlace) =>
+    createPointFeature(savedPlace, {
       // A bookmarked POI covers its own disc, and still opens as the POI.
-      ...(place.poiId ? { poiId: place.poiId } : { savedPlaceId: place.id }),
-      label: toDrawableText(place.name),
+      ...(savedPlace.poiId ? { poiId: savedPlace.poiId } : { savedPlaceId: savedPlace.id }),
+      label: toDrawableText(savedPlace.name),
     }),
   );
   return {

@@ -1,7 +1,7 @@
 import type { MapPalette } from '../mapPalettes';
 import type { MapLayer, MapSource } from '../styleTypes';
 import type { TileBackground } from '../types';
-import { buildRoadLayers, IS_ROAD } from './buildRoadLayers';
+import { buildRoadLayers, IS_ROAD, ROAD_LABEL_LAYOUT } from './buildRoadLayers';
 import { createFontStack, createTextPaint, interpolateZoom, matchProperty } from './expressions';
 
 /** These layers have no ground of their own: the built-in map shows wherever a tile is missing. */
@@ -65,11 +65,8 @@ function buildVectorLabelLayers(palette: MapPalette): MapLayer[] {
       minzoom: 12,
       filter: IS_ROAD,
       layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 360,
+        ...ROAD_LABEL_LAYOUT,
         'text-field': ['coalesce', ['get', 'name:latin'], ['get', 'name']],
-        'text-font': createFontStack('medium'),
-        'text-size': interpolateZoom([13, 10], [17, 12]),
       },
     },
   ];

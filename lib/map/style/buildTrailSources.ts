@@ -38,7 +38,7 @@ export const SELECTED_WIDTH = interpolateZoom([10, 3.5], [13, 5], [17, 7]);
 export const SELECTED_CASING_WIDTH = interpolateZoom([10, 6], [13, 8.5], [17, 11]);
 const FADED_OPACITY = 0.38;
 /** In pixels. Text follows a line this much simpler than the trail, or no label would fit a bend. */
-const LABEL_LINE_TOLERANCE = 9;
+const LABEL_LINE_TOLERANCE = 14;
 
 /** Multiplies the feature's property `name` by the zoom's trail width, and adds `extraWidth`. */
 function scaleByTrailWidth(name: 'width' | 'offset', extraWidth = 0): ExpressionSpecification {
@@ -143,13 +143,13 @@ function buildNameLayers({
   const layout = {
     'symbol-placement': 'line' as const,
     // Most candidate positions fail on a bend, so they are close together.
-    'symbol-spacing': interpolateZoom([12, 110], [15, 260]),
+    'symbol-spacing': interpolateZoom([12, 90], [14, 120], [17, 300]),
     'text-field': lookUpProperty(
       'trailId',
       trails.map(({ id, name }) => [id, name]),
       '',
     ),
-    'text-max-angle': 38,
+    'text-max-angle': 48,
     'text-offset': [0, -1.05] as [number, number],
   };
   const createFilter = (isMarked: boolean): ExpressionSpecification => [

@@ -9,7 +9,7 @@ import { createFontStack, interpolateZoom } from './expressions';
 /** Below this zoom a disc has no name beside it. */
 const NAME_MIN_ZOOM = 13;
 
-/** The layout of a disc with the feature's `label` beside it. The name gives way before the disc. */
+/** The layout of a disc with the feature's `label` beside it. On a collision the label is hidden first. */
 export function createDiscLayout(
   icon: ExpressionSpecification | string,
 ): SymbolLayerSpecification['layout'] {

@@ -10,7 +10,7 @@ import { blurElevationModel } from '../blurElevationModel';
 import { buildContours } from '../buildContours';
 import { getIllumination } from '../buildHillshade';
 import { findLabelPosition } from '../buildLabels';
-import { buildTrailLanes } from '../buildTrailLayers';
+import { buildTrailLabels, buildTrailLanes } from '../buildTrailLayers';
 import { getFadeOpacity, getInsetM } from '../fadeShape';
 import { findStretches } from '../findStretches';
 import { joinLines } from '../joinLines';
@@ -88,6 +88,14 @@ describe('trail lanes', () => {
     });
     const { width } = lanes[0].properties!;
     expect(lanes.map(({ properties }) => properties!.offset)).toEqual([-width, 0, width]);
+  });
+
+  test("a marked trail's label line continues where an unmarked trail joins it", () => {
+    const unmarkedTrail: Trail = { ...createTrail('unmarked', [1, 2]), marking: 'none' };
+    const labels = buildTrailLabels({ trails: [createTrail('blue', [0, 1, 2, 3]), unmarkedTrail] });
+    expect(labels.map(({ properties }) => properties)).toEqual([
+      { trailId: 'blue', isMarked: true },
+    ]);
   });
 });
 
