@@ -11,12 +11,19 @@ import { useFormatter } from '@/lib/i18n/useFormatter';
 import { RouteAheadDetails } from './RouteAheadDetails';
 import { useNow } from './useNow';
 
+interface RemainingDetailsProps {
+  remaining: RemainingRoute;
+  /** Omits the stats of a route, which the sheet's header shows on a short screen. */
+  isCompact: boolean;
+}
+
 /** The body of "Time to here" for each status of `remaining`. */
-export function RemainingDetails({ remaining }: { remaining: RemainingRoute }): ReactElement {
+export function RemainingDetails({ remaining, isCompact }: RemainingDetailsProps): ReactElement {
   const { t } = useTranslation(['hike', 'daylight']);
   const { formatDistance, formatTime } = useFormatter();
   const nowMs = useNow();
-  if (remaining.status === 'ok') return <RouteAheadDetails remaining={remaining} />;
+  if (remaining.status === 'ok')
+    return <RouteAheadDetails remaining={remaining} isCompact={isCompact} />;
 
   const { status, lineToTarget } = remaining;
   const distance = formatDistance(lineToTarget.distanceM);

@@ -17,8 +17,14 @@ const MIN_TRAIL_GAP_M = 40;
 /** Distances are shown in steps of 10 m, so a shorter stretch would read "0 m". */
 const MIN_UNMARKED_DISTANCE_M = 5;
 
+interface RouteAheadDetailsProps {
+  remaining: RouteAhead;
+  /** Omits the time, distance and arrival. */
+  isCompact: boolean;
+}
+
 /** The time, distance and arrival along trails, with the unmarked distance and the daylight advice. */
-export function RouteAheadDetails({ remaining }: { remaining: RouteAhead }): ReactElement {
+export function RouteAheadDetails({ remaining, isCompact }: RouteAheadDetailsProps): ReactElement {
   const { t } = useTranslation(['hike', 'daylight']);
   const { formatDistance, formatMovingTime, formatTime } = useFormatter();
   const { route, movingMinutes, unmarkedDistanceM, lineToTrail } = remaining;
@@ -29,13 +35,15 @@ export function RouteAheadDetails({ remaining }: { remaining: RouteAhead }): Rea
 
   return (
     <View style={styles.details}>
-      <StatRow
-        stats={[
-          { label: t('timeLeft'), value: formatMovingTime(movingMinutes) },
-          { label: t('alongTrails'), value: formatDistance(route.distanceM) },
-          { label: t('arrival'), value: formatTime(arrival) },
-        ]}
-      />
+      {!isCompact && (
+        <StatRow
+          stats={[
+            { label: t('timeLeft'), value: formatMovingTime(movingMinutes) },
+            { label: t('alongTrails'), value: formatDistance(route.distanceM) },
+            { label: t('arrival'), value: formatTime(arrival) },
+          ]}
+        />
+      )}
       {lineToTrail.distanceM >= MIN_TRAIL_GAP_M && (
         <Note
           icon="compass-outline"

@@ -20,7 +20,7 @@ import { useDestinationName } from './useDestinationName';
 import { useDestinationOverlay } from './useDestinationOverlay';
 import { useEndDestination } from './useEndDestination';
 import { useLiveDirections } from './useLiveDirections';
-import { useRemainingSummary } from './useRemainingSummary';
+import { useRemainingSummary, type RemainingSummary } from './useRemainingSummary';
 
 /** On a shorter screen, the top bar and the open sheet leave no room for the path. */
 const MIN_TALL_SCREEN_HEIGHT = 700;
@@ -56,19 +56,7 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
       eyebrow={t('timeToHere')}
       title={name}
       // The collapsed sheet shows only its header.
-      subtitle={
-        isScreenShort &&
-        summary && (
-          <>
-            <AppText variant="supportStrong">{summary.text}</AppText>
-            {summary.isArrivalOutsideDaylight && (
-              <AppText variant="caption" color="warningText">
-                {summary.arrivalText}
-              </AppText>
-            )}
-          </>
-        )
-      }
+      subtitle={isScreenShort && summary && <SummaryLines summary={summary} />}
       overlay={overlay}
       cameraTarget={cameraTarget}
       closeLabel={t('end')}
@@ -96,7 +84,24 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
       }
     >
       <LocationStateMessage />
-      {remaining && <RemainingDetails remaining={remaining} />}
+      {remaining && <RemainingDetails remaining={remaining} isCompact={isScreenShort} />}
     </Sheet>
+  );
+}
+
+function SummaryLines({ summary }: { summary: RemainingSummary }): ReactElement {
+  const { text, arrivalText, isArrivalOutsideDaylight } = summary;
+  return (
+    <>
+      <AppText variant="supportStrong">{text}</AppText>
+      {arrivalText ? (
+        <AppText
+          variant="caption"
+          color={isArrivalOutsideDaylight ? 'warningText' : 'textSecondary'}
+        >
+          {arrivalText}
+        </AppText>
+      ) : null}
+    </>
   );
 }

@@ -10,6 +10,14 @@ interface DestinationCamera {
   frameDirections(): void;
 }
 
+/** A camera target, and the state for which it was computed. */
+interface Framing {
+  destination: Destination;
+  hasNearbyFix: boolean;
+  hasArrived: boolean;
+  cameraTarget: CameraTarget;
+}
+
 /** Frames a new destination, the first fix near the park and the arrival, but no other update. */
 export function useDestinationCamera(
   destination: Destination,
@@ -18,7 +26,7 @@ export function useDestinationCamera(
   const hasNearbyFix = directions !== null && !isFarFromPark(directions.position);
   const hasArrived = directions?.remaining.status === 'arrived';
 
-  const createFraming = () => ({
+  const createFraming = (): Framing => ({
     destination,
     hasNearbyFix,
     hasArrived,

@@ -88,7 +88,9 @@ test('share position', async ({ app, page }) => {
   await app.capture('share-03-history');
   await app.setFake('location', { accuracyM: 800 });
   await page.clock.setSystemTime('2027-05-15T10:30:00+03:00');
-  await page.getByText(/^N 60°/).scrollIntoViewIfNeeded();
+  await page
+    .getByText(app.translate('sharing:emergency.weakSignal', { accuracy: '800 m' }))
+    .scrollIntoViewIfNeeded();
   await app.capture('share-04-weak-signal');
   await changeSystemSettings(app, { permission: 'denied' });
   await page

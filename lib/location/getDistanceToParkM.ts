@@ -7,5 +7,3 @@ import { PARK_BOUNDS } from '@/lib/map/parkBounds';
 export function getDistanceToParkM(position: LatLon): number {
   return getDistanceM(position, clampPosition(position, PARK_BOUNDS));
 }
-
-export { isFarFromPark } from './isFarFromPark';

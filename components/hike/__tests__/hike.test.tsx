@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Sheet } from '@/components/ui/Sheet';
 import {
+  applyChange,
   openTimeToHere,
   pressButton,
   renderHike,
@@ -12,9 +14,21 @@ import {
 import { findOffTrailPosition, getTestHike, HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime } from '@/dev/testing/renderApp';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';
+import { destinationStore } from '@/lib/stores/destinationStore';
 import { shareLogStore } from '@/lib/stores/shareLogStore';
 
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  useSafeAreaFrame: jest.fn(),
+}));
+
 const { destination } = getTestHike();
+
+function setScreenSize(width: number, height: number): void {
+  jest.mocked(useSafeAreaFrame).mockReturnValue({ x: 0, y: 0, width, height });
+}
+
+beforeEach(() => setScreenSize(390, 844));
 
 function getStatValue(label: string): number {
   const stat = screen.getByLabelText(new RegExp(`^${label}: `));
@@ -35,6 +49,14 @@ describe('time to here', () => {
     const app = await renderHike();
     await app.openSheet({ type: 'poi', poiId: destination.id });
     expect(screen.getByText(/^\d+ min · [\d.]+ km along trails$/)).toBeOnTheScreen();
+  });
+
+  it('shows the time and the arrival once, in the header, on a short screen', async () => {
+    setScreenSize(320, 568);
+    await openTimeToHere(await renderHike());
+    expect(screen.getByText(/^\d+ min · [\d.]+ km along trails$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You arrive at 10:\d\d$/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Arrival: /)).toBeNull();
   });
 
   it('highlights the path after Directions', async () => {
@@ -113,6 +135,15 @@ describe('time to here', () => {
     expect(app.services.map.getFeatures('routes')).not.toEqual([]);
     await pressButton('End time to here');
     expect(app.services.map.getFeatures('routes')).toEqual([]);
+  });
+
+  it('clears the destination when its locked sheet is closed', async () => {
+    const app = await renderHike({}, { hasPass: false });
+    const store = destinationStore.getStore(app.services);
+    await applyChange(() => store.getState().setDestination({ ...destination, poiId: null }));
+    await app.openSheet({ type: 'destination' });
+    await pressButton('Close');
+    expect(store.getState().destination).toBeNull();
   });
 
   it('opens Pass for a free user', async () => {
