@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasPass } from '@/components/pass/useHasPass';
 import { ListCard } from '@/components/ui/ListCard';
 import { usePark } from '@/components/ui/usePark';
 import { estimateMovingMinutes } from '@/lib/estimates/estimateMovingMinutes';
@@ -27,6 +28,7 @@ const MIN_WALK_DISTANCE_M = 100;
 export function ApproachList({ destination, onPressPoi }: ApproachListProps): ReactElement {
   const { t } = useTranslation('gettingThere');
   const { formatDistance, formatMovingTime } = useFormatter();
+  const hasPass = useHasPass();
   const paceKmh = useAppStore(settingsStore, (state) => state.settings.paceKmh);
   const { pois } = usePark();
   const approaches = useMemo(
@@ -36,6 +38,7 @@ export function ApproachList({ destination, onPressPoi }: ApproachListProps): Re
 
   function describeWalk(walk: PathMetrics): string {
     if (walk.distanceM < MIN_WALK_DISTANCE_M) return t('rightThere');
+    if (!hasPass) return t('walkDistance', { distance: formatDistance(walk.distanceM) });
     return t('walk', {
       distance: formatDistance(walk.distanceM),
       time: formatMovingTime(estimateMovingMinutes(walk, paceKmh)),

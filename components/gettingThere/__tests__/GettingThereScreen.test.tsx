@@ -59,6 +59,14 @@ test('Kattila and Högbacka warn of seasonal service and name a stop on line 245
   expect(screen.getAllByText(/may be seasonal\. The nearest stop on line 245 is /)).toHaveLength(2);
 });
 
+test.each([
+  [false, /km on foot$/],
+  [true, /km on foot · \d+ min$/],
+])('with hasPass %s, the walk from a stop reads %s', async (hasPass, expectedText) => {
+  await renderApp({ url: '/getting-there?poiId=haukkalampi-parking', hasPass });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('a poiId puts its closest parking place and stop first', async () => {
   await renderApp({ url: '/getting-there?poiId=mustalampi-campfire' });
   expect(screen.getByText(/^Closest to Mustalampi/)).toBeOnTheScreen();
