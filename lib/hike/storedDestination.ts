@@ -4,10 +4,19 @@ import { defineStoredValue } from '@/lib/persistence/defineStoredValue';
 
 import type { Destination } from './types';
 
-export const storedDestination = defineStoredValue<Destination | null>({
+/** No walk to one destination takes longer, so an older record belongs to an earlier visit. */
+export const MAX_DESTINATION_AGE_MS = 24 * 60 * 60_000;
+
+export const storedDestination = defineStoredValue<(Destination & { setAt: string }) | null>({
   key: 'destination',
   schema: z
-    .object({ name: z.string(), lat: z.number(), lon: z.number(), poiId: z.string().nullable() })
+    .object({
+      name: z.string(),
+      lat: z.number(),
+      lon: z.number(),
+      poiId: z.string().nullable(),
+      setAt: z.iso.datetime(),
+    })
     .nullable(),
   defaultValue: null,
 });

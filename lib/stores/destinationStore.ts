@@ -1,4 +1,4 @@
-import { storedDestination } from '@/lib/hike/storedDestination';
+import { MAX_DESTINATION_AGE_MS, storedDestination } from '@/lib/hike/storedDestination';
 import type { Destination } from '@/lib/hike/types';
 
 import { defineStore } from './defineStore';
@@ -16,16 +16,20 @@ interface DestinationState {
 export const destinationStore = defineStore<DestinationState>((set, _get, services) => {
   function updateDestination(destination: Destination | null): void {
     set({ destination, areDirectionsVisible: false });
-    void storedDestination.write(services, destination);
+    const setAt = new Date().toISOString();
+    void storedDestination.write(services, destination && { ...destination, setAt });
   }
 
   return {
     destination: null,
     areDirectionsVisible: false,
     async hydrate() {
-      const destination = await storedDestination.read(services);
+      const record = await storedDestination.read(services);
+      if (record === null) return;
+      const { setAt, ...destination } = record;
+      if (Date.now() - Date.parse(setAt) > MAX_DESTINATION_AGE_MS) return updateDestination(null);
       // A hiker who reopens the app on the way needs the path, not only the figures.
-      set({ destination, areDirectionsVisible: destination !== null });
+      set({ destination, areDirectionsVisible: true });
     },
     setDestination: ({ name, lat, lon, poiId }) => updateDestination({ name, lat, lon, poiId }),
     showDirections: () => set({ areDirectionsVisible: true }),
