@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 
+import { WakeLock } from '@/components/hike/WakeLock';
 import { useHasPass } from '@/components/pass/useHasPass';
 import type { FollowState } from '@/lib/follow/followState';
 import { useIsForeground } from '@/lib/stores/deviceStore';
@@ -56,10 +56,4 @@ function SessionMonitor({ state }: { state: FollowState }): ReactElement | null 
   }, [fix, startTimeMs, recordFix]);
 
   return keepsScreenOn ? <WakeLock /> : null;
-}
-
-function WakeLock(): null {
-  // Android rejects the release if the activity is already gone.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }

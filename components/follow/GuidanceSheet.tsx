@@ -27,6 +27,8 @@ import { useWayToRouteText } from './useWayToRouteText';
 
 /** On a shorter screen, the profile would cover too much of the map. */
 const MIN_TALL_SCREEN_HEIGHT = 700;
+/** The header does not scroll, so its text scales less than body text. */
+const MAX_SUBTITLE_FONT_SCALE = 1.4;
 
 /** Minimising this sheet leaves the walk on the map, in `FollowBanner`. */
 export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
@@ -51,7 +53,11 @@ export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
       eyebrow={t(`eyebrow.${session.isReturn ? 'return' : (winding ?? 'linear')}`)}
       title={session.name}
       subtitle={
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
+        >
           {t('foregroundOnly')}
         </AppText>
       }

@@ -5,7 +5,7 @@ import type { FollowedRoute } from '@/lib/follow/followedRoute';
 import type { Guidance } from '@/lib/follow/getGuidance';
 import { hasElevations } from '@/lib/gpx/trackGeometry';
 
-const PROFILE_HEIGHT = 84;
+const PROFILE_HEIGHT = 96;
 
 interface ProgressProfileProps {
   route: FollowedRoute;

@@ -16,15 +16,18 @@ interface SummaryLineProps {
 /** A fact on one line, which takes less of the map than a `Note`. */
 export function SummaryLine({ icon, text, value, isWarning }: SummaryLineProps): ReactElement {
   const { colors } = useTheme();
-  const secondaryColor = isWarning ? 'warningText' : 'textSecondary';
   return (
     <View accessible style={styles.line}>
-      <Icon name={icon} size={18} color={colors[secondaryColor]} />
-      <AppText variant="supportStrong" style={styles.text}>
+      <Icon name={icon} size={18} color={isWarning ? colors.warningText : colors.textSecondary} />
+      <AppText
+        variant="supportStrong"
+        color={isWarning ? 'warningText' : 'textPrimary'}
+        style={styles.text}
+      >
         {text}
       </AppText>
       {value ? (
-        <AppText variant="support" color={secondaryColor} style={styles.value}>
+        <AppText variant="support" color="textSecondary">
           {value}
         </AppText>
       ) : null}
@@ -35,5 +38,4 @@ export function SummaryLine({ icon, text, value, isWarning }: SummaryLineProps):
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
-  value: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -24,9 +24,10 @@ export function TurnaroundLine({ turnaround }: { turnaround: Turnaround }): Reac
       <SummaryLine
         icon="material:weather-sunset-down"
         text={t('turnaround.time', { time: formatTime(turnaround.timeMs) })}
-        value={isUnableToNotify ? t('reminder.missing') : undefined}
-        isWarning={isUnableToNotify}
       />
+      {isUnableToNotify && (
+        <SummaryLine isWarning icon="notifications-off-outline" text={t('reminder.missing')} />
+      )}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function useTurnaroundReminder(turnaround: Turnaround | null): void {
   const title = t('reminder.title');
   const body = turnaround && t('reminder.body', { sunset: formatTime(turnaround.sunsetMs) });
   const channelName = t('reminder.channelName');
-  // Each return to the app schedules it again, as Android's alarm settings may have changed too.
+  // `isForeground` schedules it again, since an alarm stays inexact after exact ones are allowed.
   useEffect(() => {
     if (permission !== 'granted' || deliveryTime === undefined || body === null) return;
     if (deliveryTime < Date.now() + MIN_LEAD_TIME_MS) return;

@@ -1,17 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { createFakeServices } from '@/dev/createFakeServices';
-import type { FakeNotificationsState } from '@/dev/notifications.fake';
-import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
-import { offsetPosition } from '@/dev/testing/simulateWalk';
-import { getSunset } from '@/lib/daylight/getSunset';
-import { INITIAL_ENTITLEMENT } from '@/lib/entitlement/entitlement';
-import { findTrail } from '@/lib/park/findTrail';
-import { loadParkData } from '@/lib/park/loadParkData';
-import { entitlementStore } from '@/lib/stores/entitlementStore';
+import {
+  TRAIL,
+  pressButton,
+  setForeground,
+  startWalk,
+  walkTo,
+  leaveRoute,
+  endPass,
+  getPendingNotifications,
+} from '@/dev/testing/followDriver';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -19,61 +19,7 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-const trail = findTrail(loadParkData(), 'haukankierros')!;
-const WINTER_NOON = new Date('2026-12-21T12:00:00+02:00');
-
 beforeEach(() => jest.clearAllMocks());
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-}
-
-async function setForeground({ services }: App, isForeground: boolean): Promise<void> {
-  act(() => services.appState.controls.setState({ isForeground }));
-  await advanceTime(100);
-}
-
-async function startWalk(
-  notifications: Partial<FakeNotificationsState> = {},
-  { hasPass = true, time = WINTER_NOON } = {},
-): Promise<App> {
-  const services = createFakeServices();
-  services.location.controls.setState({ position: trail.geometry[0] });
-  services.notifications.controls.setState(notifications);
-  const app = await renderApp({ services, hasPass });
-  jest.setSystemTime(time);
-  await app.openSheet({ type: 'trail', trailId: trail.id });
-  await pressButton('Follow');
-  await advanceTime(100);
-  return app;
-}
-
-/** Walks to `distanceM` along the trail with the phone in a pocket for `minutes`. */
-async function walkTo(app: App, distanceM: number, minutes = 20): Promise<void> {
-  await setForeground(app, false);
-  jest.setSystemTime(Date.now() + minutes * 60_000);
-  app.services.location.moveAlongPath(trail.geometry, distanceM);
-  await setForeground(app, true);
-}
-
-async function leaveRoute({ services }: App, fixCount = 6): Promise<void> {
-  act(() =>
-    services.location.controls.setState({ position: offsetPosition(trail.geometry[0], 400, 0) }),
-  );
-  for (let index = 0; index < fixCount; index++) await advanceTime(10_000);
-}
-
-async function endPass({ services }: App): Promise<void> {
-  act(() => entitlementStore.getStore(services).setState({ entitlement: INITIAL_ENTITLEMENT }));
-  await advanceTime(100);
-}
-
-function getPendingNotifications({ services }: App) {
-  return services.notifications.controls.getState().pendingNotifications;
-}
 
 test('without the pass, Follow opens Pass', async () => {
   expect((await startWalk({}, { hasPass: false })).getPathname()).toBe('/pass');
@@ -171,7 +117,7 @@ test('the walk and its progress survive a restart', async () => {
 test('arriving ends the walk and cancels the reminder', async () => {
   const app = await startWalk();
   await walkTo(app, 2000, 40);
-  await walkTo(app, trail.lengthM, 35);
+  await walkTo(app, TRAIL.lengthM, 35);
   expect(screen.getByText('You have arrived')).toBeOnTheScreen();
   expect(getPendingNotifications(app)).toEqual([]);
 });
@@ -181,91 +127,4 @@ test('the screen stays on only when asked', async () => {
   expect(useKeepAwake).not.toHaveBeenCalled();
   fireEvent(screen.getByRole('switch', { name: /Keep screen on/ }), 'valueChange', true);
   expect(useKeepAwake).toHaveBeenCalled();
-});
-
-describe('the turn-back reminder', () => {
-  test('is scheduled once, for the time on the sheet and before sunset', async () => {
-    const notifications = getPendingNotifications(await startWalk());
-    const [{ deliveryTime }] = notifications;
-    const time = new Date(deliveryTime).toLocaleTimeString('en-GB', {
-      timeZone: 'Europe/Helsinki',
-      timeStyle: 'short',
-    });
-    expect(notifications).toHaveLength(1);
-    expect(deliveryTime).toBeLessThan(getSunset(WINTER_NOON).getTime());
-    expect(screen.getByText(`Turn back by ${time}`)).toBeOnTheScreen();
-  });
-
-  test('is cancelled when the walk ends', async () => {
-    const app = await startWalk();
-    await pressButton('End walk');
-    expect(getPendingNotifications(app)).toEqual([]);
-  });
-
-  test('returns when ending the walk is undone', async () => {
-    const app = await startWalk();
-    await pressButton('End walk');
-    await pressButton('Undo');
-    await advanceTime(100);
-    expect(getPendingNotifications(app)).toHaveLength(1);
-  });
-
-  test('points to the settings when notifications are denied', async () => {
-    const app = await startWalk({ promptAnswer: 'denied' });
-    await pressButton('Open settings');
-    expect(app.services.links.controls.getState().systemSettingsOpenCount).toBe(1);
-    expect(getPendingNotifications(app)).toEqual([]);
-  });
-
-  test('is scheduled once notifications are allowed in the settings', async () => {
-    const app = await startWalk({ promptAnswer: 'denied' });
-    await setForeground(app, false);
-    app.services.notifications.controls.setState({ permission: 'granted' });
-    await setForeground(app, true);
-    expect(getPendingNotifications(app)).toHaveLength(1);
-  });
-
-  test('stays scheduled when the pass ends during the walk', async () => {
-    const app = await startWalk();
-    await endPass(app);
-    expect(getPendingNotifications(app)).toHaveLength(1);
-  });
-
-  test('is cancelled for a hiker who has gone home without ending the walk', async () => {
-    const app = await startWalk();
-    act(() => app.services.location.controls.setState({ position: HELSINKI_CENTRE }));
-    await advanceTime(10_000);
-    expect(getPendingNotifications(app)).toEqual([]);
-  });
-
-  test('is not scheduled again by a restart the next morning', async () => {
-    const app = await startWalk();
-    app.services.location.controls.setState({ position: null });
-    app.services.notifications.controls.setState({ pendingNotifications: [] });
-    jest.setSystemTime(new Date('2026-12-22T10:00:00+02:00'));
-    await app.restart();
-    await advanceTime(1000);
-    expect(screen.getByRole('button', { name: /Haukankierros/ })).toBeOnTheScreen();
-    expect(getPendingNotifications(app)).toEqual([]);
-  });
-
-  test("points to Android's alarm setting where it can come late", async () => {
-    const app = await startWalk({ needsExactAlarmAccess: true });
-    await pressButton('Open settings');
-    expect(app.services.notifications.controls.getState().exactAlarmSettingsOpenCount).toBe(1);
-  });
-
-  test('says so when the system refuses it', async () => {
-    await startWalk({ shouldFailScheduling: true });
-    expect(screen.getByText(/Couldn't set the reminder/)).toBeOnTheScreen();
-  });
-
-  test('when it is due, one press follows the way to the start', async () => {
-    const app = await startWalk();
-    await walkTo(app, 1500, 170);
-    expect(screen.getByText('Time to head back')).toBeOnTheScreen();
-    await pressButton('Way to start');
-    expect(screen.getByRole('heading', { name: 'Haukkalampi parking' })).toBeOnTheScreen();
-    expect(getPendingNotifications(app)).toEqual([]);
-  });
 });

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/dev/createFakeServices';
+import type { FakeNotificationsState } from '@/dev/notifications.fake';
+import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { offsetPosition } from '@/dev/testing/simulateWalk';
+import { INITIAL_ENTITLEMENT } from '@/lib/entitlement/entitlement';
+import { findTrail } from '@/lib/park/findTrail';
+import { loadParkData } from '@/lib/park/loadParkData';
+import type { LocalNotification } from '@/lib/services/NotificationService';
+import { entitlementStore } from '@/lib/stores/entitlementStore';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+export const TRAIL = findTrail(loadParkData(), 'haukankierros')!;
+export const WINTER_NOON = new Date('2026-12-21T12:00:00+02:00');
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(100);
+}
+
+export async function setForeground({ services }: App, isForeground: boolean): Promise<void> {
+  act(() => services.appState.controls.setState({ isForeground }));
+  await advanceTime(100);
+}
+
+export async function startWalk(
+  notifications: Partial<FakeNotificationsState> = {},
+  { hasPass = true, time = WINTER_NOON } = {},
+): Promise<App> {
+  const services = createFakeServices();
+  services.location.controls.setState({ position: TRAIL.geometry[0] });
+  services.notifications.controls.setState(notifications);
+  const app = await renderApp({ services, hasPass });
+  jest.setSystemTime(time);
+  await app.openSheet({ type: 'trail', trailId: TRAIL.id });
+  await pressButton('Follow');
+  await advanceTime(100);
+  return app;
+}
+
+/** Walks to `distanceM` along the trail with the phone in a pocket for `minutes`. */
+export async function walkTo(app: App, distanceM: number, minutes = 20): Promise<void> {
+  await setForeground(app, false);
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+  app.services.location.moveAlongPath(TRAIL.geometry, distanceM);
+  await setForeground(app, true);
+}
+
+export async function leaveRoute({ services }: App, fixCount = 6): Promise<void> {
+  act(() =>
+    services.location.controls.setState({ position: offsetPosition(TRAIL.geometry[0], 400, 0) }),
+  );
+  for (let index = 0; index < fixCount; index++) await advanceTime(10_000);
+}
+
+export async function endPass({ services }: App): Promise<void> {
+  act(() => entitlementStore.getStore(services).setState({ entitlement: INITIAL_ENTITLEMENT }));
+  await advanceTime(100);
+}
+
+export function getPendingNotifications({ services }: App): LocalNotification[] {
+  return services.notifications.controls.getState().pendingNotifications;
+}
