@@ -51,7 +51,10 @@ export function ImportGpxScreen(): ReactElement {
         <ImportErrorMessage error={state.error} fileName={state.fileName} />
       )}
       {state.status === 'choosing' && (
-        <TrackChoice file={state.file} onChoose={(track) => chooseTrack(state.file, track)} />
+        <TrackChoice
+          file={state.file}
+          onChoose={(track) => requirePass(() => chooseTrack(state.file, track))}
+        />
       )}
     </Screen>
   );

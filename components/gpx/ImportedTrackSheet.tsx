@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useStartFollowing } from '@/components/follow/useStartFollowing';
 import { LatestStartNote } from '@/components/hike/LatestStartNote';
+import { PassLockedSheet } from '@/components/pass/PassLockedSheet';
 import { useHasPass } from '@/components/pass/useHasPass';
-import { useRequirePass } from '@/components/pass/useRequirePass';
 import { DeleteSavedButton } from '@/components/saved/DeleteSavedButton';
 import { RenameSavedButton } from '@/components/saved/RenameSavedButton';
 import { ElevationProfile } from '@/components/trails/ElevationProfile';
@@ -40,15 +40,17 @@ export function ImportedTrackSheet({
   const draft = useAppStore(importedTrackStore, (state) =>
     state.draft?.id === importedTrackId ? state.draft : null,
   );
+  const hasPass = useHasPass();
   const track = savedTrack ?? draft;
-  return track && <TrackSheet track={track} isSaved={savedTrack !== undefined} />;
+  if (!track) return null;
+  if (!savedTrack && !hasPass) return <PassLockedSheet title={track.name} />;
+  return <TrackSheet track={track} isSaved={savedTrack !== undefined} />;
 }
 
 function TrackSheet({ track, isSaved }: { track: ImportedTrack; isSaved: boolean }): ReactElement {
   const { t } = useTranslation(['gpx', 'follow']);
   const { id, name, segments, waypoints } = track;
   const hasPass = useHasPass();
-  const requirePass = useRequirePass();
   const startFollowing = useStartFollowing();
   const movingMinutes = useMovingMinutes(track);
   const saveDraft = useAppStore(importedTrackStore, (state) => state.saveDraft);
@@ -100,11 +102,7 @@ function TrackSheet({ track, isSaved }: { track: ImportedTrack; isSaved: boolean
               />
             )}
             {!isSaved && (
-              <Button
-                icon="bookmark-outline"
-                label={t('save')}
-                onPress={() => requirePass(() => void saveTrack())}
-              />
+              <Button icon="bookmark-outline" label={t('save')} onPress={() => void saveTrack()} />
             )}
           </ButtonRow>
         )

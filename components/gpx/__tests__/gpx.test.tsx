@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { FakeDocumentsState } from '@/dev/documents.fake';
+import { endPass } from '@/dev/testing/followDriver';
 import { formatWatchTrack, wrapGpx } from '@/dev/testing/gpxFixtures';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { simulateWalk } from '@/dev/testing/simulateWalk';
@@ -71,6 +72,21 @@ describe('import', () => {
     await advanceTime();
     await pressButton(/Tea & hills.*not saved/);
     expect(screen.getByRole('button', { name: 'Save import' })).toBeOnTheScreen();
+  });
+
+  test('an unsaved import locks when the pass ends', async () => {
+    await endPass(await importFile({ text: wrapGpx(TRACK) }));
+    expect(screen.queryByText('3.8 km')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Unlock with pass' })).toBeOnTheScreen();
+  });
+
+  test('choosing a track after the pass has ended opens Pass', async () => {
+    const app = await importFile({
+      text: wrapGpx(TRACK + formatWatchTrack('Other', trail.geometry)),
+    });
+    await endPass(app);
+    await pressButton(/Other/);
+    expect(app.getPathname()).toBe('/pass');
   });
 
   test('can be followed', async () => {
