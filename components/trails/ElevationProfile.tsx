@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,7 +41,7 @@ const VERTICAL_BLEED = 8;
 
 /** The elevation chart of `path`. Dragging along it moves a marker on the map. */
 export function ElevationProfile({
-  path,
+  path: latestPath,
   height = DEFAULT_HEIGHT,
   progressM,
 }: ElevationProfileProps): ReactElement {
@@ -42,8 +49,11 @@ export function ElevationProfile({
   const styles = useStyles();
   const { formatDistance, formatMetres } = useFormatter();
   const setCursor = useAppStore(mapStore, (state) => state.setCursor);
+  const [latestWidth, setWidth] = useState(0);
+  // Drawing the chart takes about a frame, so the sheet and the map update before it.
+  const width = useDeferredValue(latestWidth);
+  const path = useDeferredValue(latestPath);
   const profile = useMemo(() => sampleProfile(path), [path]);
-  const [width, setWidth] = useState(0);
   const [lastSelection, setLastSelection] = useState<Selection | null>(null);
 
   const hasProgress = progressM !== undefined;
