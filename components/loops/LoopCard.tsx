@@ -88,11 +88,11 @@ export function LoopCard({ loop, startPoi, isBest, onPress }: LoopCardProps): Re
           </View>
           <StatRow stats={stats} />
           <SurfaceBar route={route} />
-          {notes.length > 0 && (
-            <AppText variant="support" color="textSecondary">
-              {notes.join('\n')}
+          {notes.map((note) => (
+            <AppText key={note} variant="support" color="textSecondary">
+              {note}
             </AppText>
-          )}
+          ))}
         </View>
       </Card>
     </Touchable>

@@ -35,7 +35,7 @@ export function MeasureEditor(): ReactElement {
   const { getRouteName } = useWaypointNames();
   const slots = useAppStore(measureStore, (state) => state.slots);
   const [hasStatsLayout, setHasStatsLayout] = useState(false);
-  const pressOutcome = useMeasureMapPress(slots);
+  const pressOutcome = useMeasureMapPress();
   const { route, legsBySlot, failure } = useMemo(
     () => measureSlots(getRoutingEngine(), slots),
     [slots],

@@ -19,7 +19,7 @@ export function PickWaypointScreen(): ReactElement {
   const { t } = useTranslation('measure');
   const hasPass = useHasPass();
   const openMeasure = useOpenMeasure();
-  const { slots, editSlots } = useAppStore(measureStore, (state) => state);
+  const { slots, editSlots, resetSheet } = useAppStore(measureStore, (state) => state);
   const index = Number(useLocalSearchParams<{ index?: string }>().index);
   const isAdding = slots[index] === undefined;
   const title = t(isAdding ? 'addStop' : getSlotPrompt(slots, index));
@@ -27,6 +27,7 @@ export function PickWaypointScreen(): ReactElement {
   /** A null `slot` is filled by the next press on the map. */
   function applySlot(slot: Waypoint | null): void {
     editSlots((current) => (isAdding ? addSlot(current, slot) : setSlot(current, index, slot)));
+    if (slot === null) resetSheet();
     openMeasure();
   }
 

@@ -10,26 +10,29 @@ import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 import { useServices } from '@/lib/services/ServicesContext';
 import { measureStore } from '@/lib/stores/measureStore';
 import { savedStore } from '@/lib/stores/savedStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
 
 export type PressOutcomeType = 'applied' | 'off_trail' | 'limit_reached';
 
-/** What the last press on the map did, and the slots that it left. */
+/** What the last press on the map did, and the undo history that it left. */
 interface PressOutcome {
   type: PressOutcomeType;
-  slots: WaypointSlots;
+  history: readonly WaypointSlots[];
 }
 
 /** Turns presses on the map into waypoints. Returns the outcome of a press until the next edit. */
-export function useMeasureMapPress(slots: WaypointSlots): PressOutcomeType | null {
+export function useMeasureMapPress(): PressOutcomeType | null {
   const services = useServices();
   const park = usePark();
+  // Undo restores earlier slots, but every edit and undo replaces the history.
+  const history = useAppStore(measureStore, (state) => state.history);
   const [outcome, setOutcome] = useState<PressOutcome | null>(null);
 
   useMapPressHandler(
     useCallback(
       ({ position, poiId, savedPlaceId }: MapPress) => {
         const store = measureStore.getStore(services);
-        const { slots: previousSlots, editSlots } = store.getState();
+        const { history: previousHistory, editSlots } = store.getState();
         const savedPlace = savedStore
           .getStore(services)
           .getState()
@@ -41,18 +44,18 @@ export function useMeasureMapPress(slots: WaypointSlots): PressOutcomeType | nul
         );
         if (waypoint) editSlots((current) => applyMapPress(current, waypoint));
 
-        const nextSlots = store.getState().slots;
-        if (nextSlots === previousSlots) {
+        const nextHistory = store.getState().history;
+        if (nextHistory === previousHistory) {
           playWarningHaptic();
-          setOutcome({ type: waypoint ? 'limit_reached' : 'off_trail', slots: nextSlots });
+          setOutcome({ type: waypoint ? 'limit_reached' : 'off_trail', history: nextHistory });
         } else {
           playSelectionHaptic();
-          setOutcome({ type: 'applied', slots: nextSlots });
+          setOutcome({ type: 'applied', history: nextHistory });
         }
       },
       [services, park],
     ),
   );
 
-  return outcome?.slots === slots ? outcome.type : null;
+  return outcome?.history === history ? outcome.type : null;
 }

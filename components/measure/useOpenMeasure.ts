@@ -15,12 +15,16 @@ export function useOpenMeasure(): (waypoints?: readonly Waypoint[]) => void {
   const requirePass = useRequirePass();
   const showSheet = useShowSheet();
   const editSlots = useAppStore(measureStore, (state) => state.editSlots);
+  const resetSheet = useAppStore(measureStore, (state) => state.resetSheet);
   return useCallback(
     (waypoints) =>
       requirePass(() => {
-        if (waypoints) editSlots(() => createSlots(waypoints));
+        if (waypoints) {
+          editSlots(() => createSlots(waypoints));
+          resetSheet();
+        }
         showSheet({ type: 'measure' });
       }),
-    [requirePass, showSheet, editSlots],
+    [requirePass, showSheet, editSlots, resetSheet],
   );
 }

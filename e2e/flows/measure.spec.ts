@@ -33,3 +33,16 @@ test('a suggested loop opens in Measure with the distance of its card', async ({
   await expect(page.getByRole('heading', { name: 'Measure' })).toBeVisible();
   await expect(page.getByLabel(/^Distance:/)).toHaveAttribute('aria-label', expectedLabel!);
 });
+
+test('choosing a stop on the map uncovers the map', async ({ app, page }) => {
+  await app.open({ hasPass: true });
+  await app.openSheet({ type: 'point', position: TRAIL_PATH[40] });
+  await page.getByRole('button', { name: 'Set as start' }).click();
+  await app.pressMap(TRAIL_PATH[70]);
+  await page.getByRole('button', { name: app.translate('common:expandSheet') }).click();
+  await page.getByRole('button', { name: 'Add stop' }).click();
+  await page.getByRole('button', { name: 'Choose on the map' }).click();
+
+  await app.pressMap(TRAIL_PATH[55]);
+  await expect(page.getByLabel(/^Stop C: Haukankierros/)).toBeAttached();
+});

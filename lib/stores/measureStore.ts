@@ -10,14 +10,19 @@ interface MeasureState {
   slots: WaypointSlots;
   /** Earlier values of `slots`, oldest first. */
   history: WaypointSlots[];
+  /** The React key of the sheet. A new key mounts the sheet again, at its half stop. */
+  sheetKey: number;
   /** Applies `edit` as one undo step. */
   editSlots(edit: (slots: WaypointSlots) => WaypointSlots): void;
   undoEdit(): void;
+  /** Uncovers the map, which a sheet that was left at its full stop would hide. */
+  resetSheet(): void;
 }
 
 export const measureStore = defineStore<MeasureState>((set, get) => ({
   slots: createSlots(),
   history: [],
+  sheetKey: 0,
   editSlots(edit) {
     const { slots, history } = get();
     const editedSlots = edit(slots);
@@ -29,4 +34,5 @@ export const measureStore = defineStore<MeasureState>((set, get) => ({
     if (history.length === 0) return;
     set({ slots: history[history.length - 1], history: history.slice(0, -1) });
   },
+  resetSheet: () => set(({ sheetKey }) => ({ sheetKey: sheetKey + 1 })),
 }));

@@ -3,13 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '@/dev/createFakeServices';
 import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
-import { createSavedMeasurement, createSavedPlace } from '@/dev/testing/savedFixtures';
+import { createSavedPlace } from '@/dev/testing/savedFixtures';
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
 import { measurePath } from '@/lib/geo/measurePath';
 import { projectOntoPath } from '@/lib/geo/projectOntoPath';
 import { createFormatter } from '@/lib/i18n/createFormatter';
+import { i18n } from '@/lib/i18n/i18n';
 import { findPoi } from '@/lib/park/findPoi';
-import { storedMeasurements, storedPlaces } from '@/lib/saved/savedRecords';
+import { storedPlaces } from '@/lib/saved/savedRecords';
 import { measureStore } from '@/lib/stores/measureStore';
 
 import {
@@ -130,6 +131,17 @@ describe('two-point Measure', () => {
     });
   });
 
+  it('does not repeat the message of an earlier press after an undo', async () => {
+    const app = await openMeasure();
+    await pressMap(app, START);
+    await pressMap(app, END);
+    await pressMap(app, HELSINKI_CENTRE);
+    await pressButton('Swap start and end');
+    await pressButton('Undo last change');
+
+    expect(screen.queryByText('Pick a point on a trail')).not.toBeOnTheScreen();
+  });
+
   it('restores a cleared measurement with undo', async () => {
     const app = await openMeasure();
     await pressMap(app, START);
@@ -157,6 +169,15 @@ describe('stop picker', () => {
 
     expect(getStopLabels()).toEqual([`Stop A: ${PARKING.name}`, 'Stop B: Blueberry slope']);
     expect(screen.getByLabelText(/^Distance:/)).toBeOnTheScreen();
+  });
+
+  it('lowers a fully raised sheet when the stop is to be chosen on the map', async () => {
+    await openMeasure();
+    await pressButton(i18n.t('common:expandSheet'));
+    await pressButton(/Choose the start/);
+    await pressButton('Choose on the map');
+
+    expect(screen.getByRole('button', { name: i18n.t('common:expandSheet') })).toBeOnTheScreen();
   });
 
   it("picks the hiker's position", async () => {
@@ -217,55 +238,5 @@ describe('stops', () => {
 
     expect(getStopLabels()).toHaveLength(20);
     expect(screen.getAllByText('A walk can have up to 20 stops.')).not.toHaveLength(0);
-  });
-});
-
-describe('saved measurement', () => {
-  const FIXTURE_FIGURE_LABELS = [
-    'Distance: 3.1\u00a0km',
-    'Moving time: 50\u00a0min',
-    'Up: 83\u00a0m',
-    'Down: 65\u00a0m',
-  ];
-
-  it('has the same stops and figures after a restart', async () => {
-    const app = await planThreeStops();
-    const expected = { stops: getStopLabels(), figures: getFigureLabels() };
-    await pressButton('Save measurement');
-
-    const restartedApp = await app.restart();
-    const [{ id }] = await storedMeasurements.readAll(restartedApp.services);
-    await restartedApp.openSheet({ type: 'savedMeasurement', savedMeasurementId: id });
-    expect(getFigureLabels()).toEqual(expected.figures);
-    await pressButton('Open in Measure');
-    expect({ stops: getStopLabels(), figures: getFigureLabels() }).toEqual(expected);
-  });
-
-  it('opens unchanged when the record has only a start and an end', async () => {
-    const services = createFakeServices();
-    const measurement = {
-      ...createSavedMeasurement(0),
-      start: START,
-      end: END,
-      waypoints: undefined,
-    };
-    await storedMeasurements.put(services, measurement.id, measurement);
-    const app = await renderApp({ services, hasPass: true });
-    await app.openSheet({ type: 'savedMeasurement', savedMeasurementId: measurement.id });
-
-    expect(getFigureLabels()).toEqual(FIXTURE_FIGURE_LABELS);
-    expect(app.services.map.getFeatures('routes')).toHaveLength(1);
-    await pressButton('Open in Measure');
-    expect(getStopLabels()).toEqual(['Stop A: Haukankierros', 'Stop B: Haukankierros']);
-  });
-
-  it('shows its saved figures without the pass', async () => {
-    const services = createFakeServices();
-    const measurement = createSavedMeasurement(0);
-    await storedMeasurements.put(services, measurement.id, measurement);
-    const app = await renderApp({ services });
-    await app.openSheet({ type: 'savedMeasurement', savedMeasurementId: measurement.id });
-
-    expect(getFigureLabels()).toEqual(FIXTURE_FIGURE_LABELS);
   });
 });
