@@ -14,6 +14,8 @@ interface RenderOptions {
   isOnline?: boolean;
 }
 
+export type App = Awaited<ReturnType<typeof renderApp>>;
+
 // Daylight advice depends on the clock, so every test starts on the same spring morning.
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-05-15T09:41:00+03:00') });

@@ -1,16 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { pressButton, pressControl } from '@/dev/testing/appActions';
+import { renderApp } from '@/dev/testing/renderApp';
 import { PARK_RULES_URL } from '@/lib/links/parkPageUrls';
-
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 test('a trail card opens the trail on the map', async () => {
   const app = await renderApp({ url: '/explore' });
-  await pressControl(/^Haukankierros, 3\.\d\skm · Loop, From Haukkalampi, Blue markers/);
+  await pressButton(/^Haukankierros, 3\.\d\skm · Loop, From Haukkalampi, Blue markers/);
   expect(app.getPathname()).toBe('/');
   expect(screen.getByRole('button', { name: 'Show on map' })).toBeOnTheScreen();
 });
@@ -18,7 +14,7 @@ test('a trail card opens the trail on the map', async () => {
 test('a place card opens the place on the map', async () => {
   await renderApp({ url: '/explore' });
   await pressControl('Huts', 'radio');
-  await pressControl(/^Takala lean-to/);
+  await pressButton(/^Takala lean-to/);
   expect(screen.getByRole('heading', { name: 'Takala lean-to' })).toBeOnTheScreen();
 });
 
@@ -48,13 +44,13 @@ test('an empty list offers to clear the filter and keeps the category', async ()
   await renderApp({ url: '/explore' });
   await pressControl('Parking', 'radio');
   await pressControl('Lesser-known only', 'checkbox');
-  await pressControl('Clear the filter');
+  await pressButton('Clear the filter');
   expect(screen.getByText('Haukkalampi parking')).toBeOnTheScreen();
 });
 
 test('the rules link to the official ones', async () => {
   const { services } = await renderApp({ url: '/explore', isOnline: true });
-  await pressControl('Park rules');
+  await pressButton('Park rules');
   await pressControl(/^Official park rules/, 'link');
   expect(services.links.controls.getState().openedWebPages).toEqual([PARK_RULES_URL]);
 });
@@ -64,6 +60,6 @@ test.each([
   [true, '/suggest-loop'],
 ])('with hasPass %s, "Suggest a loop" opens %s', async (hasPass, expectedPathname) => {
   const app = await renderApp({ url: '/explore', hasPass });
-  await pressControl('Suggest a loop');
+  await pressButton('Suggest a loop');
   expect(app.getPathname()).toBe(expectedPathname);
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { WakeLock } from '@/components/hike/WakeLock';
-import { pressButton } from '@/dev/testing/hikeActions';
+import { pressButton } from '@/dev/testing/appActions';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { mapStore } from '@/lib/stores/mapStore';
 

@@ -2,16 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { endPass, pressButton, setForeground } from '@/dev/testing/appActions';
 import {
   TRAIL,
-  pressButton,
-  setForeground,
   startWalk,
   walkTo,
   leaveRoute,
-  endPass,
   getPendingNotifications,
-} from '@/dev/testing/followDriver';
+} from '@/dev/testing/followActions';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

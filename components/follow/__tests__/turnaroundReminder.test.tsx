@@ -1,14 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { endPass, pressButton, setForeground } from '@/dev/testing/appActions';
 import {
   WINTER_NOON,
-  pressButton,
-  setForeground,
   startWalk,
   walkTo,
-  endPass,
   getPendingNotifications,
-} from '@/dev/testing/followDriver';
+} from '@/dev/testing/followActions';
 import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime } from '@/dev/testing/renderApp';
 import { getSunset } from '@/lib/daylight/getSunset';

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/appActions';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { findPoi } from '@/lib/park/findPoi';
 import { loadParkData } from '@/lib/park/loadParkData';
@@ -9,34 +10,33 @@ const parking = findPoi(park, 'haukkalampi-parking');
 const gateway = findPoi(park, 'haltia-bus-stop');
 const gatewaySegment = encodeURIComponent(`${gateway.name}::${gateway.lat},${gateway.lon}`);
 
-async function pressButton(name: string, { shouldFail = false } = {}) {
+async function pressLinkButton(name: string, { shouldFail = false } = {}) {
   const { services } = await renderApp({ url: '/getting-there', isOnline: true });
   services.links.controls.setState({ shouldFail });
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
+  await pressButton(name);
   return services.links.controls.getState().openedUrls;
 }
 
 test('acceptance 12: Drive opens the maps app with the coordinates of the parking place', async () => {
-  expect(await pressButton(`Drive: ${parking.name}`)).toEqual([
+  expect(await pressLinkButton(`Drive: ${parking.name}`)).toEqual([
     `https://maps.apple.com/?daddr=${parking.lat},${parking.lon}&dirflg=d`,
   ]);
 });
 
 test('"Transit directions" opens the planner with the stop as the destination', async () => {
-  expect(await pressButton(`Transit directions: ${gateway.name}`)).toEqual([
+  expect(await pressLinkButton(`Transit directions: ${gateway.name}`)).toEqual([
     `https://reittiopas.hsl.fi/en/etusivu/-/${gatewaySegment}`,
   ]);
 });
 
 test('"Buses from here" opens the planner with the stop as the origin', async () => {
-  expect(await pressButton(`Buses from here: ${gateway.name}`)).toEqual([
+  expect(await pressLinkButton(`Buses from here: ${gateway.name}`)).toEqual([
     `https://reittiopas.hsl.fi/en/etusivu/${gatewaySegment}/-`,
   ]);
 });
 
 test('a link that fails to open says so', async () => {
-  await pressButton(`Drive: ${parking.name}`, { shouldFail: true });
+  await pressLinkButton(`Drive: ${parking.name}`, { shouldFail: true });
   expect(screen.getByText("Couldn't open a maps app")).toBeOnTheScreen();
 });
 

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { FakeDocumentsState } from '@/dev/documents.fake';
-import { endPass } from '@/dev/testing/followDriver';
+import { endPass, pressButton } from '@/dev/testing/appActions';
 import { formatWatchTrack, wrapGpx } from '@/dev/testing/gpxFixtures';
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { advanceTime, type App, renderApp } from '@/dev/testing/renderApp';
 import { simulateWalk } from '@/dev/testing/simulateWalk';
 import { MAX_FILE_SIZE_BYTES, MAX_STORED_CHARACTER_COUNT } from '@/lib/gpx/limits';
 import { parseGpx } from '@/lib/gpx/parseGpx';
@@ -12,15 +12,8 @@ import { findTrail } from '@/lib/park/findTrail';
 import { loadParkData } from '@/lib/park/loadParkData';
 import { importedTrackStore } from '@/lib/stores/importedTrackStore';
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
 const trail = findTrail(loadParkData(), 'haukankierros')!;
 const TRACK = formatWatchTrack('Tea &amp; hills', trail.geometry);
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function importFile(
   file: Omit<NonNullable<FakeDocumentsState['nextFile']>, 'name'> | null,

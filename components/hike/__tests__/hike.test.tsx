@@ -2,15 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Sheet } from '@/components/ui/Sheet';
-import {
-  applyChange,
-  openTimeToHere,
-  pressButton,
-  renderHike,
-  setLocation,
-  START,
-  walkTo,
-} from '@/dev/testing/hikeActions';
+import { applyChange, pressButton } from '@/dev/testing/appActions';
+import { openTimeToHere, renderHike, setLocation, START, walkTo } from '@/dev/testing/hikeActions';
 import { findOffTrailPosition, getTestHike, HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime } from '@/dev/testing/renderApp';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';

@@ -6,14 +6,12 @@ import { Text } from 'react-native';
 import { ExploreScreen } from '@/components/explore/ExploreScreen';
 import { GettingThereScreen } from '@/components/gettingThere/GettingThereScreen';
 import { SavedScreen } from '@/components/saved/SavedScreen';
+import { applyChange, pressButton, setForeground } from '@/dev/testing/appActions';
 import {
-  applyChange,
   getWatchMode,
   openTimeToHere,
-  pressButton,
   renderHike,
   setBatteryLevel,
-  setForeground,
   setLocation,
   START,
   walkTo,

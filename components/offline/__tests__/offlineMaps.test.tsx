@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 import { FAKE_DOWNLOAD_DURATION_MS } from '@/dev/offlinePacks.fake';
+import { pressButton, pressControl } from '@/dev/testing/appActions';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import type { FakeTilesState } from '@/dev/tiles.fake';
 import { STALL_TIMEOUT_MS } from '@/lib/offline/downloadPack';
@@ -11,11 +12,6 @@ import { TILE_REQUEST_TIMEOUT_MS } from '@/lib/tiles/runTileRequests';
 const BANNER = 'Map background needs internet';
 const DOWNLOAD = 'Download: Topo and street';
 const TILE_URL = 'https://tiles.example.org/v1/{z}/{x}/{y}';
-
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 function setWarningsHeight(height: number): void {
   fireEvent(screen.getByTestId('map-warnings'), 'layout', { nativeEvent: { layout: { height } } });
@@ -45,7 +41,7 @@ function renderOfflineArea() {
 
 async function renderWithReadyArea() {
   const app = await renderOfflineArea();
-  await pressControl(DOWNLOAD);
+  await pressButton(DOWNLOAD);
   await advanceTime(FAKE_DOWNLOAD_DURATION_MS);
   return app;
 }
@@ -88,9 +84,9 @@ describe('tiles', () => {
 
   test('the banner collapses to a chip that opens it again', async () => {
     await renderApp();
-    await pressControl('Dismiss');
+    await pressButton('Dismiss');
     expect(screen.queryByText(BANNER)).toBeNull();
-    await pressControl('Built-in map');
+    await pressButton('Built-in map');
     expect(screen.getByText(BANNER)).toBeOnTheScreen();
   });
 
@@ -104,7 +100,7 @@ describe('tiles', () => {
 
   test('the chosen style is drawn, also after a restart', async () => {
     const app = await renderWithTiles('available');
-    await pressControl('Map layers');
+    await pressButton('Map layers');
     await pressControl('Satellite', 'radio');
     expect(getTileSources(await app.restart())).toEqual([`raster ${TILE_URL}`]);
   });
@@ -113,8 +109,8 @@ describe('tiles', () => {
 describe('offline area', () => {
   test('without the pass, the row opens Pass', async () => {
     const app = await renderApp();
-    await pressControl('Map layers');
-    await pressControl(/^Download offline map area/);
+    await pressButton('Map layers');
+    await pressButton(/^Download offline map area/);
     expect(app.getPathname()).toBe('/pass');
   });
 
@@ -126,7 +122,7 @@ describe('offline area', () => {
 
   test('offline with every area ready, nothing asks for internet', async () => {
     const { services } = await renderWithReadyArea();
-    await pressControl('Download: Satellite');
+    await pressButton('Download: Satellite');
     await advanceTime(FAKE_DOWNLOAD_DURATION_MS);
     act(() => services.network.controls.setState({ isOnline: false }));
     await advanceTime();
@@ -137,32 +133,32 @@ describe('offline area', () => {
   test('space that ran out after the screen opened is reported', async () => {
     const { services } = await renderOfflineArea();
     services.offlinePacks.controls.setState({ freeBytes: 299_999_999 });
-    await pressControl(DOWNLOAD);
+    await pressButton(DOWNLOAD);
     expect(screen.getByText('Not enough space')).toBeOnTheScreen();
     expect(screen.getByText('299 MB free on this phone')).toBeOnTheScreen();
   });
 
   test('a download shows its progress and size', async () => {
     await renderOfflineArea();
-    await pressControl(DOWNLOAD);
+    await pressButton(DOWNLOAD);
     await advanceTime(FAKE_DOWNLOAD_DURATION_MS / 2);
     expect(screen.getByText(/^50% · 6 MB/)).toBeOnTheScreen();
   });
 
   test('a cancelled download can be started again', async () => {
     await renderOfflineArea();
-    await pressControl(DOWNLOAD);
-    await pressControl('Cancel download');
+    await pressButton(DOWNLOAD);
+    await pressButton('Cancel download');
     expect(screen.getByRole('button', { name: DOWNLOAD })).toBeEnabled();
   });
 
   test('field case: a stalled download fails, and Retry completes it', async () => {
     const { services } = await renderOfflineArea();
     services.offlinePacks.controls.setState({ fault: 'stall' });
-    await pressControl(DOWNLOAD);
+    await pressButton(DOWNLOAD);
     await advanceTime(FAKE_DOWNLOAD_DURATION_MS + STALL_TIMEOUT_MS);
     services.offlinePacks.controls.setState({ fault: 'none' });
-    await pressControl('Retry: Topo and street');
+    await pressButton('Retry: Topo and street');
     await advanceTime(FAKE_DOWNLOAD_DURATION_MS);
     expect(screen.getByText('Ready offline')).toBeOnTheScreen();
   });
@@ -182,16 +178,16 @@ describe('offline area', () => {
     act(() => app.services.network.controls.setState({ isOnline: false }));
     await advanceTime();
     const relaunched = await app.restart();
-    await pressControl('Map layers');
+    await pressButton('Map layers');
     await pressControl('Satellite', 'radio');
     expect(getTileSources(relaunched)).toEqual([]);
   });
 
   test('an area is deleted only after confirmation', async () => {
     const { services } = await renderWithReadyArea();
-    await pressControl('Delete: Topo and street');
+    await pressButton('Delete: Topo and street');
     expect(services.offlinePacks.controls.getState().packs).toHaveLength(1);
-    await pressControl('Delete');
+    await pressButton('Delete');
     expect(services.offlinePacks.controls.getState().packs).toEqual([]);
     expect(screen.getByRole('button', { name: DOWNLOAD })).toBeEnabled();
   });

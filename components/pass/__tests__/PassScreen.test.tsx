@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { FAKE_RECEIPT, type FakeBillingState } from '@/dev/billing.fake';
 import { createFakeServices } from '@/dev/createFakeServices';
+import { applyChange, pressButton } from '@/dev/testing/appActions';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { PARK_CENTER } from '@/lib/map/parkBounds';
 import type { Services } from '@/lib/services/Services';
@@ -17,16 +18,6 @@ const PROFILE = /^Elevation profile/;
 
 function getButton(name: string) {
   return screen.getByRole('button', { name });
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(getButton(name));
-  await advanceTime();
-}
-
-async function applyChange(change: () => void): Promise<void> {
-  act(change);
-  await advanceTime();
 }
 
 function getEntitlementState({ services }: { services: Services }): string {

@@ -1,19 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
-import {
-  getWatchMode,
-  openTimeToHere,
-  pressButton,
-  setForeground,
-  START,
-} from '@/dev/testing/hikeActions';
-import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton, setForeground } from '@/dev/testing/appActions';
+import { getWatchMode, openTimeToHere, START } from '@/dev/testing/hikeActions';
+import { type App, renderApp } from '@/dev/testing/renderApp';
 import { TRIAL_DURATION_MS } from '@/lib/entitlement/trialTime';
 import { entitlementStore } from '@/lib/stores/entitlementStore';
 import type { SheetRoute } from '@/lib/stores/sheetStore';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 const UNLOCK = 'Unlock with pass';
 const TRAIL_SHEET: SheetRoute = { type: 'trail', trailId: 'haukankierros' };
@@ -29,7 +22,6 @@ const PASS_URLS = [
 
 /** Launches the app with the location permission and the hiker on a trail. */
 async function renderOnTrail(entitlementState: 'none' | 'trial', url = '/'): Promise<App> {
-  jest.useFakeTimers({ now: new Date('2027-05-15T09:41:00+03:00') });
   const services = createFakeServices();
   services.location.controls.setState({ permission: 'precise', position: START });
   if (entitlementState === 'trial') {

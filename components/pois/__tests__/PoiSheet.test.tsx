@@ -1,14 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
+import { pressButton, pressControl } from '@/dev/testing/appActions';
 import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { type App, renderApp } from '@/dev/testing/renderApp';
 import type { LatLon } from '@/lib/geo/types';
 import { PARK_RULES_URL } from '@/lib/links/parkPageUrls';
 import { findPoi } from '@/lib/park/findPoi';
 import { loadParkData } from '@/lib/park/loadParkData';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 const park = loadParkData();
 const campfire = findPoi(park, 'mustalampi-campfire')!;
@@ -24,11 +23,6 @@ function openCampfireFrom(position: LatLon): Promise<App> {
   const services = createFakeServices();
   services.location.controls.setState({ permission: 'precise', position });
   return openPoi(campfire.id, { services, hasPass: true });
-}
-
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 test('shows the name, category, description and facilities', async () => {
@@ -49,7 +43,7 @@ test.each([
 test('a campfire site warns of fire bans and links to the official rules', async () => {
   const { services } = await openPoi(campfire.id, { isOnline: true });
   expect(screen.getByText(/banned during a wildfire warning/)).toBeOnTheScreen();
-  await pressControl('Official park rules');
+  await pressButton('Official park rules');
   expect(services.links.controls.getState().openedWebPages).toEqual([PARK_RULES_URL]);
 });
 
@@ -66,27 +60,27 @@ test('offline, a link is disabled and says "Needs internet"', async () => {
 
 test('a passing trail opens over the sheet, and closing it returns to the POI', async () => {
   await openPoi(campfire.id);
-  await pressControl(/^Punarinnankierros/);
+  await pressButton(/^Punarinnankierros/);
   expect(screen.getByRole('heading', { name: 'Punarinnankierros' })).toBeOnTheScreen();
-  await pressControl('Close');
+  await pressButton('Close');
   expect(screen.getByRole('heading', { name: campfire.name })).toBeOnTheScreen();
 });
 
 test('"Time to here" opens Pass without the pass', async () => {
   const app = await openPoi(campfire.id);
-  await pressControl('Time to here');
+  await pressButton('Time to here');
   expect(app.getPathname()).toBe('/pass');
 });
 
 test('Directions opens Getting there without the pass', async () => {
   const app = await openPoi(campfire.id);
-  await pressControl('Directions');
+  await pressButton('Directions');
   expect(app.getPathname()).toBe('/getting-there');
 });
 
 test('Directions opens Getting there when the fix is far from the trails', async () => {
   const app = await openCampfireFrom(HELSINKI_CENTRE);
-  await pressControl('Directions');
+  await pressButton('Directions');
   expect(app.getPathname()).toBe('/getting-there');
 });
 
@@ -97,13 +91,13 @@ test('with the pass and a fix, the time left shows at once', async () => {
 
 test('Directions draws the path from a fix on a trail', async () => {
   const { services } = await openCampfireFrom(parking.accessPoint);
-  await pressControl('Directions');
+  await pressButton('Directions');
   expect(services.map.getFeatures('routes').length).toBeGreaterThan(0);
 });
 
 test("Drive opens the maps app with the parking place's coordinates", async () => {
   const { services } = await openPoi(parking.id, { isOnline: true });
-  await pressControl('Drive');
+  await pressButton('Drive');
   expect(services.links.controls.getState().openedUrls).toEqual([
     expect.stringMatching(/60\.3097\d*,24\.5169\d*/),
   ]);
@@ -114,7 +108,7 @@ test.each([
   ['Buses from here', /\/Haltia[^/]*\/-$/],
 ])('"%s" opens the journey planner with the stop', async (label, expectedUrl) => {
   const { services } = await openPoi('haltia-bus-stop', { isOnline: true });
-  await pressControl(label);
+  await pressButton(label);
   expect(services.links.controls.getState().openedUrls).toEqual([
     expect.stringMatching(expectedUrl),
   ]);
@@ -127,6 +121,6 @@ test('a seasonal stop names the nearest stop on line 245', async () => {
 
 test('a parking place leads to loop suggestions', async () => {
   const app = await openPoi(parking.id, { hasPass: true });
-  await pressControl('Suggest a loop');
+  await pressButton('Suggest a loop');
   expect(app.getPathname()).toBe('/suggest-loop');
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
+import { pressButton } from '@/dev/testing/appActions';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { createSavedMeasurement, createSavedPlace } from '@/dev/testing/savedFixtures';
 import { findTrail } from '@/lib/park/findTrail';
@@ -11,11 +12,6 @@ import { storedMeasurements, storedPlaces, storedTrails } from '@/lib/saved/save
 import { settingsStore } from '@/lib/stores/settingsStore';
 
 const EMPTY_MESSAGE = 'Nothing saved yet — long-press a trail to add a place.';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function showSavedTab(): Promise<void> {
   act(() => router.navigate('/saved'));

@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/appActions';
+import { renderApp } from '@/dev/testing/renderApp';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { i18n } from '@/lib/i18n/i18n';
 import { loadParkData } from '@/lib/park/loadParkData';
 import { createSearchIndex } from '@/lib/search/createSearchIndex';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 function typeQuery(query: string): void {
   fireEvent.changeText(screen.getByLabelText('Trails and places'), query);

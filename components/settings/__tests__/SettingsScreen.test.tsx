@@ -1,18 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { pressButton, pressControl } from '@/dev/testing/appActions';
+import { renderApp } from '@/dev/testing/renderApp';
 import { storedSettings } from '@/lib/settings/settings';
 
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function enterWeight(text: string): Promise<void> {
-  await pressControl(/^Body weight/);
+  await pressButton(/^Body weight/);
   fireEvent.changeText(screen.getByLabelText('Your weight'), text);
-  await pressControl('Save');
+  await pressButton('Save');
 }
 
 /** Returns the label of the trail sheet's `statName` figure before and after `changeSetting`. */
@@ -26,16 +22,16 @@ async function compareTrailStat(
   const labelBefore = getLabel();
   act(() => router.navigate('/settings'));
   await changeSetting();
-  await pressControl('Back');
+  await pressButton('Back');
   return [labelBefore, getLabel()];
 }
 
 it('stores a weight typed as "72,5" in Finnish as 72.5 kg', async () => {
   const { services } = await renderApp({ url: '/settings' });
   await pressControl('Suomi', 'radio');
-  await pressControl(/^Paino/);
+  await pressButton(/^Paino/);
   fireEvent.changeText(screen.getByLabelText('Painosi'), '72,5');
-  await pressControl('Tallenna');
+  await pressButton('Tallenna');
 
   expect(screen.getByText('72,5 kg')).toBeOnTheScreen();
   expect((await storedSettings.read(services)).weightKg).toBe(72.5);
@@ -66,10 +62,10 @@ it('shows the battery warning as soon as the threshold is raised above the level
   const { services } = await renderApp();
   act(() => services.battery.controls.setState({ levelPct: 35 }));
   act(() => router.navigate('/settings'));
-  await pressControl(/^Battery warning/);
+  await pressButton(/^Battery warning/);
   fireEvent.changeText(screen.getByLabelText('Warn me at'), '40');
-  await pressControl('Save');
-  await pressControl('Back');
+  await pressButton('Save');
+  await pressButton('Back');
 
   expect(screen.getByText(/^Battery 35% — dim screen/)).toBeOnTheScreen();
 });
@@ -83,7 +79,7 @@ it('keeps the appearance after a restart', async () => {
 
 it('opens a feedback draft', async () => {
   const { services } = await renderApp({ url: '/settings' });
-  await pressControl(/^Send feedback/);
+  await pressButton(/^Send feedback/);
   expect(services.mail.controls.getState().drafts).toMatchObject([{ subject: 'Kaarna feedback' }]);
 });
 
@@ -94,7 +90,7 @@ it.each([
 ] as const)('explains the feedback result %s', async (result, message) => {
   const { services } = await renderApp({ url: '/settings' });
   services.mail.controls.setState({ result });
-  await pressControl(/^Send feedback/);
+  await pressButton(/^Send feedback/);
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 

@@ -1,29 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
 import type { FakeNotificationsState } from '@/dev/notifications.fake';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { offsetPosition } from '@/dev/testing/simulateWalk';
-import { INITIAL_ENTITLEMENT } from '@/lib/entitlement/entitlement';
 import { findTrail } from '@/lib/park/findTrail';
 import { loadParkData } from '@/lib/park/loadParkData';
 import type { LocalNotification } from '@/lib/services/NotificationService';
-import { entitlementStore } from '@/lib/stores/entitlementStore';
 
-type App = Awaited<ReturnType<typeof renderApp>>;
+import { pressButton, setForeground } from './appActions';
+import { type App } from './renderApp';
 
 export const TRAIL = findTrail(loadParkData(), 'haukankierros')!;
 export const WINTER_NOON = new Date('2026-12-21T12:00:00+02:00');
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-}
-
-export async function setForeground({ services }: App, isForeground: boolean): Promise<void> {
-  act(() => services.appState.controls.setState({ isForeground }));
-  await advanceTime(100);
-}
 
 export async function startWalk(
   notifications: Partial<FakeNotificationsState> = {},
@@ -53,11 +42,6 @@ export async function leaveRoute({ services }: App, fixCount = 6): Promise<void>
     services.location.controls.setState({ position: offsetPosition(TRAIL.geometry[0], 400, 0) }),
   );
   for (let index = 0; index < fixCount; index++) await advanceTime(10_000);
-}
-
-export async function endPass({ services }: App): Promise<void> {
-  act(() => entitlementStore.getStore(services).setState({ entitlement: INITIAL_ENTITLEMENT }));
-  await advanceTime(100);
 }
 
 export function getPendingNotifications({ services }: App): LocalNotification[] {
