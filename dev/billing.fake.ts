@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PASS_PRODUCT_ID } from '@/lib/entitlement/passProductId';
 import type { Billing, Receipt } from '@/lib/services/Billing';
 
-export const FAKE_PRICE = '€4.99';
+const FAKE_PRICE = '€4.99';
 
 export const FAKE_RECEIPT: Receipt = { productId: PASS_PRODUCT_ID, transactionId: 'fake-1' };
 

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +11,6 @@ import { useFormatter } from '@/lib/i18n/useFormatter';
 
 import { useRouteOverview } from './useRouteOverview';
 import { useStopFollowing } from './useStopFollowing';
-
-const MS_PER_MINUTE = 60_000;
 
 export function ArrivalSheet({
   state: { session, route, progress },
@@ -39,7 +38,7 @@ export function ArrivalSheet({
           { label: t('arrival.length'), value: formatDistance(route.lengthM) },
           {
             label: t('arrival.elapsed'),
-            value: formatDuration(Math.round(elapsedMs / MS_PER_MINUTE)),
+            value: formatDuration(Math.round(elapsedMs / millisecondsInMinute)),
           },
           { label: t('arrival.time'), value: formatTime(arrivalTimeMs) },
         ]}

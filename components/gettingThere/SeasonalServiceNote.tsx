@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Note } from '@/components/ui/Note';
 import { usePark } from '@/components/ui/usePark';
-import { findNearestAllYearStop } from '@/lib/gettingThere/findApproaches';
+import { findNearestAllYearTransitStop } from '@/lib/gettingThere/findApproaches';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import type { Poi } from '@/lib/park/types';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
@@ -16,7 +16,7 @@ export function SeasonalServiceNote({ stop }: { stop: Poi }): ReactElement {
   // The first route builds the routing engine, which must not delay the screen's first frame.
   const origin = useDeferredValue<Poi | null>(stop, null);
   const alternative = useMemo(
-    () => origin && findNearestAllYearStop(getRoutingEngine(), pois, origin.accessPoint),
+    () => origin && findNearestAllYearTransitStop(getRoutingEngine(), pois, origin.accessPoint),
     [origin, pois],
   );
 

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Destination } from '@/lib/hike/types';
 import type { CameraTarget } from '@/lib/map/types';
+import { isTrailhead } from '@/lib/park/isTrailhead';
 
 import { FacilityList } from './FacilityList';
 import { FireWarningNote } from './FireWarningNote';
@@ -35,7 +36,6 @@ export function PoiSheet({ poiId }: { poiId: string }): ReactElement {
     [lat, lon, name, poiId],
   );
 
-  const isTrailhead = poi.category === 'parking' || poi.category === 'transit';
   const hasFireSite = poi.category === 'campfire' || poi.facilities.includes('campfire');
   return (
     <Sheet
@@ -53,7 +53,7 @@ export function PoiSheet({ poiId }: { poiId: string }): ReactElement {
       <FacilityList facilities={poi.facilities} />
       {hasFireSite && <FireWarningNote />}
       <PoiTrailList poi={poi} />
-      {isTrailhead && <SuggestLoopButton poiId={poiId} />}
+      {isTrailhead(poi) && <SuggestLoopButton poiId={poiId} />}
       <PoiLinkList links={poi.links} />
     </Sheet>
   );

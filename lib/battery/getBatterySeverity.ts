@@ -1,5 +1,5 @@
 /** At or below this level, location updates slow down and a dismissed warning returns. */
-export const CRITICAL_LEVEL_PCT = 10;
+const CRITICAL_LEVEL_PCT = 10;
 
 export type BatterySeverity = 'normal' | 'low' | 'critical';
 

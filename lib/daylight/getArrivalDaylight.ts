@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { getDurationWithBreaksMs } from './getLatestStart';
 import { getSunTimes, type SunTimes } from './getSunTimes';
 
@@ -10,7 +12,7 @@ export type ArrivalDaylightStatus =
   | 'sun_not_risen';
 
 /** A smaller margin, breaks included, is within the error of the estimate. */
-const NEAR_SUNSET_MARGIN_MS = 30 * 60_000;
+const NEAR_SUNSET_MARGIN_MS = 30 * millisecondsInMinute;
 
 export interface ArrivalDaylight extends SunTimes {
   status: ArrivalDaylightStatus;
@@ -21,7 +23,7 @@ export interface ArrivalDaylight extends SunTimes {
 /** Compares a walk of `movingMinutes` that starts at `now` with that day's daylight. */
 export function getArrivalDaylight(movingMinutes: number, now: Date): ArrivalDaylight {
   const { sunrise, sunset } = getSunTimes(now);
-  const arrival = new Date(now.getTime() + movingMinutes * 60_000);
+  const arrival = new Date(now.getTime() + movingMinutes * millisecondsInMinute);
   const arrivalWithBreaks = new Date(now.getTime() + getDurationWithBreaksMs(movingMinutes));
 
   function getStatus(): ArrivalDaylightStatus {

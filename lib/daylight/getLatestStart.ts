@@ -1,15 +1,16 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { getSunset } from './getSunset';
 
 /** Posted times in the park, which include breaks, are up to twice the moving time. */
-export const BREAK_ALLOWANCE_FACTOR = 2;
+const BREAK_ALLOWANCE_FACTOR = 2;
 
-const MS_PER_MINUTE = 60_000;
 /** Advice is rounded down to this step, since the estimate is no more precise. */
-const ADVICE_STEP_MS = 5 * MS_PER_MINUTE;
+const ADVICE_STEP_MS = 5 * millisecondsInMinute;
 
 /** Returns how long a walk of `movingMinutes` may take with breaks. */
 export function getDurationWithBreaksMs(movingMinutes: number): number {
-  return movingMinutes * BREAK_ALLOWANCE_FACTOR * MS_PER_MINUTE;
+  return movingMinutes * BREAK_ALLOWANCE_FACTOR * millisecondsInMinute;
 }
 
 /**

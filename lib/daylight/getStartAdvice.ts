@@ -1,8 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getLatestStart } from './getLatestStart';
 import { getSunTimes, type SunTimes } from './getSunTimes';
-
-/** Added to a sunrise, which is hours from midnight, this is in the next day across a clock change. */
-const MS_PER_DAY = 24 * 60 * 60_000;
 
 export interface StartAdvice extends SunTimes {
   /** `too_long` means that the walk, with breaks, does not fit between sunrise and sunset. */
@@ -14,7 +13,9 @@ export interface StartAdvice extends SunTimes {
 export function getStartAdvice(movingMinutes: number, now: Date): StartAdvice {
   const today = getAdviceForDay(movingMinutes, now, 'today');
   if (today.status === 'too_long' || now <= today.latestStart) return today;
-  return getAdviceForDay(movingMinutes, new Date(today.sunrise.getTime() + MS_PER_DAY), 'tomorrow');
+  // Sunrise is hours from midnight, so this is in the next day also across a clock change.
+  const tomorrow = new Date(today.sunrise.getTime() + millisecondsInDay);
+  return getAdviceForDay(movingMinutes, tomorrow, 'tomorrow');
 }
 
 function getAdviceForDay(

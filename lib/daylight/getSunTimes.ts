@@ -9,7 +9,7 @@ const REFERENCE_POSITION: LatLon = { lat: 60.31, lon: 24.52 };
 /** Close to solar noon in the park, so the instant is in the intended solar day. */
 const NOON_UTC_HOUR = 10;
 
-// @date-fns/tz needs Intl polyfills on Hermes; a plain date format with a time zone needs none.
+// Unlike a time zone library, a date format needs no Intl polyfill on Hermes.
 const parkDateFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: PARK_TIME_ZONE,
   year: 'numeric',

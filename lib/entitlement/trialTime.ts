@@ -6,7 +6,7 @@ import type { Entitlement } from './entitlement';
 export const TRIAL_DURATION_MS = 60 * millisecondsInMinute;
 
 /** Leaves time to buy the pass or to note the way back. */
-export const TRIAL_WARNING_MINUTES = 10;
+const TRIAL_WARNING_MINUTES = 10;
 
 /** The trial time that remained at the latest check, or 0 outside a trial. */
 export function getTrialRemainingMs({

@@ -1,6 +1,7 @@
 import { getDistanceM } from '@/lib/geo/getDistanceM';
 import { slicePath } from '@/lib/geo/slicePath';
 import type { Coordinate, LatLon } from '@/lib/geo/types';
+import { isTrailhead } from '@/lib/park/isTrailhead';
 import type { Poi } from '@/lib/park/types';
 
 import type { FollowedRoute } from './followedRoute';
@@ -12,7 +13,7 @@ const MAX_APPROACH_DISTANCE_M = 350;
 /** Returns the nearest parking place or transit stop within `radiusM` of `position`. */
 export function findTrailhead(pois: readonly Poi[], position: LatLon, radiusM: number): Poi | null {
   const trailheads = pois
-    .filter(({ category }) => category === 'parking' || category === 'transit')
+    .filter(isTrailhead)
     .map((poi) => ({ poi, distanceM: getDistanceM(poi, position) }))
     .filter(({ distanceM }) => distanceM <= radiusM)
     .sort((first, second) => first.distanceM - second.distanceM);

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getCoordinateAtDistance } from '@/lib/geo/linearReferencing';
 import type { Coordinate } from '@/lib/geo/types';
 import { decodePath, encodePath } from '@/lib/gpx/pathEncoding';
@@ -17,7 +19,7 @@ import {
 /** Faster than a trail runner, so no route is completed at a higher average speed. */
 const MAX_AVERAGE_SPEED_M_PER_S = 4;
 /** Longer than a night at a campsite. An older session was left running after the walk. */
-const MAX_IDLE_DURATION_MS = 24 * 60 * 60 * 1000;
+const MAX_IDLE_DURATION_MS = millisecondsInDay;
 
 /** A route that is being followed. */
 export interface FollowState {

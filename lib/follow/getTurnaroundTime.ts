@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { getDurationWithBreaksMs } from '@/lib/daylight/getLatestStart';
@@ -6,8 +7,6 @@ import type { PathMetrics } from '@/lib/geo/types';
 
 import type { ReturnSample } from './createReturnPlan';
 import type { RoutePosition } from './getRoutePosition';
-
-const MS_PER_MINUTE = 60_000;
 
 export interface TurnaroundInput {
   samples: readonly ReturnSample[];
@@ -42,7 +41,8 @@ export function getTurnaroundTime(input: TurnaroundInput): Date {
       distanceM: reached ? Math.abs(reached.distanceM - position.distanceM) : 0,
       ascentM: reached ? Math.abs(reached[climbKey] - samplesAhead[0].fromPathStart[climbKey]) : 0,
     };
-    const arrivalMs = positionTimeMs + estimateMovingMinutes(outbound, paceKmh) * MS_PER_MINUTE;
+    const arrivalMs =
+      positionTimeMs + estimateMovingMinutes(outbound, paceKmh) * millisecondsInMinute;
     turnaroundMs = Math.min(turnaroundMs, Math.max(arrivalMs, getDeadlineMs(toOrigin)));
   }
   return roundToNearestMinutes(turnaroundMs, { nearestTo: 5, roundingMethod: 'floor' });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { latLonSchema } from '@/lib/geo/latLonSchema';
+
 /** One explanation of the fixes so far: a pass of the route and a direction of travel. */
 const hypothesisSchema = z.object({
   /** The distance from the first vertex of the path, whatever the direction. */
@@ -19,7 +21,7 @@ export const progressSchema = z.object({
   /** The direction that the hiker chose, which holds until the fixes contradict it. */
   prefersReversed: z.boolean(),
   /** Where the hiker reached the route. */
-  joinPosition: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+  joinPosition: latLonSchema.nullable(),
   /** True once the hiker has walked away from `joinPosition`. */
   isUnderway: z.boolean(),
   status: z.enum(['not_joined', 'on_route', 'off_route', 'arrived']),

@@ -1,4 +1,5 @@
 import type { LatLon, PathMetrics } from '@/lib/geo/types';
+import { isAllYearTransitStop } from '@/lib/park/isAllYearTransitStop';
 import type { Poi } from '@/lib/park/types';
 import type { RouteSearch, RoutingEngine } from '@/lib/routing/types';
 
@@ -11,10 +12,6 @@ export interface Approach {
 /** A stop that may have no service is worth offering only if it saves this much walking. */
 const MIN_SEASONAL_SAVING_M = 1000;
 
-function isAllYearStop({ transitStop }: Poi): boolean {
-  return transitStop?.isSeasonal === false;
-}
-
 /** Returns the approach from the nearest of `pois`, or null if `search` reaches none. */
 function findNearestApproach(search: RouteSearch | null, pois: Poi[]): Approach | null {
   const nearest = search?.findNearest(pois)[0];
@@ -24,12 +21,12 @@ function findNearestApproach(search: RouteSearch | null, pois: Poi[]): Approach 
   return { poi: nearest.target, walk: { distanceM, ascentM: descentM, descentM: ascentM } };
 }
 
-export function findNearestAllYearStop(
+export function findNearestAllYearTransitStop(
   engine: RoutingEngine,
   pois: readonly Poi[],
   destination: LatLon,
 ): Approach | null {
-  return findNearestApproach(engine.searchFrom(destination), pois.filter(isAllYearStop));
+  return findNearestApproach(engine.searchFrom(destination), pois.filter(isAllYearTransitStop));
 }
 
 /**
@@ -47,7 +44,7 @@ export function findApproaches(
 
   const parking = findNearest(({ category }) => category === 'parking');
   const nearestStop = findNearest(({ category }) => category === 'transit');
-  const allYearStop = findNearest(isAllYearStop);
+  const allYearStop = findNearest(isAllYearTransitStop);
   const savingM = (allYearStop?.walk.distanceM ?? Infinity) - (nearestStop?.walk.distanceM ?? 0);
   const seasonalStop = savingM >= MIN_SEASONAL_SAVING_M ? nearestStop : null;
   return [parking, seasonalStop, allYearStop].filter((approach) => approach !== null);

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { latLonSchema } from '@/lib/geo/latLonSchema';
+
 const partSchema = z.object({
   /** The output of `encodePath`. */
   encodedPath: z.string().min(1),
@@ -11,7 +13,7 @@ const trackContentSchema = z.object({
   name: z.string(),
   /** The unbroken stretches of the track, each as parts that share their end points. */
   segments: z.array(z.array(partSchema).min(1)),
-  waypoints: z.array(z.object({ lat: z.number(), lon: z.number(), name: z.string().nullable() })),
+  waypoints: z.array(latLonSchema.extend({ name: z.string().nullable() })),
   distanceM: z.number(),
   ascentM: z.number(),
   descentM: z.number(),

@@ -1,6 +1,6 @@
 import type { SliceOptions } from '@/lib/async/runInSlices';
 import type { LatLon } from '@/lib/geo/types';
-import { MAP_BOUNDS } from '@/lib/map/parkBounds';
+import { isFarFromPark } from '@/lib/location/isFarFromPark';
 import type { PickedDocument } from '@/lib/services/DocumentService';
 
 import { GpxError } from './GpxError';
@@ -14,9 +14,8 @@ export interface GpxFile extends GpxDocument {
   omittedItemCount: number;
 }
 
-function isInPark({ lat, lon }: LatLon): boolean {
-  const [west, south, east, north] = MAP_BOUNDS;
-  return lon >= west && lon <= east && lat >= south && lat <= north;
+function isInPark(position: LatLon): boolean {
+  return !isFarFromPark(position);
 }
 
 /** Devices write 0, 0 for a point without a fix. A segment of one point is not a line. */

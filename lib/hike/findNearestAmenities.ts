@@ -1,4 +1,5 @@
 import type { LatLon } from '@/lib/geo/types';
+import { isAllYearTransitStop } from '@/lib/park/isAllYearTransitStop';
 import type { Facility, Poi } from '@/lib/park/types';
 import type { Route, RoutingEngine } from '@/lib/routing/types';
 
@@ -54,10 +55,7 @@ export function findNearestAmenities(
   const amenities = AMENITY_TYPES.flatMap((type) => findAmenity(type, AMENITY_FILTERS[type]));
   const nearestStop = amenities.find(({ type }) => type === 'transit_stop');
   if (!nearestStop?.poi.transitStop?.isSeasonal) return amenities;
-  return [
-    ...amenities,
-    ...findAmenity('transit_stop', (poi) => poi.transitStop?.isSeasonal === false),
-  ];
+  return [...amenities, ...findAmenity('transit_stop', isAllYearTransitStop)];
 }
 
 function hasAnyFacility(poi: Poi, facilities: Facility[]): boolean {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { defineStoredValue } from '@/lib/persistence/defineStoredValue';
@@ -5,7 +6,7 @@ import { defineStoredValue } from '@/lib/persistence/defineStoredValue';
 import type { Destination } from './types';
 
 /** No walk to one destination takes longer, so an older record belongs to an earlier visit. */
-export const MAX_DESTINATION_AGE_MS = 24 * 60 * 60_000;
+export const MAX_DESTINATION_AGE_MS = millisecondsInDay;
 
 export const storedDestination = defineStoredValue<(Destination & { setAt: string }) | null>({
   key: 'destination',

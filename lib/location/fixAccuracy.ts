@@ -2,7 +2,7 @@ import { getFixAgeMs } from './fixAge';
 import type { LocationFix } from './types';
 
 /** GPS under trees stays within this radius. A larger one comes from cell towers or Wi-Fi. */
-export const MAX_PRECISE_ACCURACY_M = 100;
+const MAX_PRECISE_ACCURACY_M = 100;
 /** The fast pace preset, 5.5 km/h. The uncertainty of a fix grows at this rate as it ages. */
 const MAX_WALKING_SPEED_MPS = 1.5;
 

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { LocationFix } from './types';
 
 /** Two missed updates in power saving mode; a hiker covers about 75 m in this time. */
@@ -8,7 +10,7 @@ export function getFixAgeMs(fix: LocationFix, nowMs: number): number {
 }
 
 export function getFixAgeMinutes(fix: LocationFix, nowMs: number): number {
-  return Math.floor(getFixAgeMs(fix, nowMs) / 60_000);
+  return Math.floor(getFixAgeMs(fix, nowMs) / millisecondsInMinute);
 }
 
 export function isFixStale(fix: LocationFix, nowMs: number): boolean {

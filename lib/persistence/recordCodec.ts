@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Raise this with any change to a stored schema. docs/storage.md gives the migration rule. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Android reads a row through a 2 MB cursor window, so a larger row could never be read back. */
 export const MAX_RECORD_BYTES = 1_500_000;

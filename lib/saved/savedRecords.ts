@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { latLonSchema } from '@/lib/geo/latLonSchema';
 import { defineStoredCollection } from '@/lib/persistence/defineStoredCollection';
 import { waypointSchema } from '@/lib/routing/waypointSchema';
 
 const nameSchema = z.string().min(1);
-const latLonSchema = z.object({ lat: z.number(), lon: z.number() });
 
 const savedPlaceSchema = latLonSchema.extend({
   id: z.string(),

@@ -1,11 +1,9 @@
 import type { LatLon } from '@/lib/geo/types';
+import { projectPosition } from '@/lib/map/mercator';
 
 /** The column and row of the Web Mercator tile that contains a position. */
-export function getTileCoordinate({ lat, lon }: LatLon, zoom: number): { x: number; y: number } {
+export function getTileCoordinate(position: LatLon, zoom: number): { x: number; y: number } {
   const tilesPerAxis = 2 ** zoom;
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI;
-  return {
-    x: Math.floor(((lon + 180) / 360) * tilesPerAxis),
-    y: Math.floor(((1 - mercatorY) / 2) * tilesPerAxis),
-  };
+  const { x, y } = projectPosition(position);
+  return { x: Math.floor(x * tilesPerAxis), y: Math.floor(y * tilesPerAxis) };
 }

@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Position } from 'geojson';
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@/lib/geo/getDistanceM';
+import { offsetPosition } from '@/dev/testing/simulateWalk';
 import type { LatLon } from '@/lib/geo/types';
 import type { LocalizedText } from '@/lib/i18n/languages';
+import { toLonLat } from '@/lib/map/geoJson';
 import type { CuratedTrail } from '../curation/trailCuration';
-import { toPosition } from '../geometry/positions';
 import type { Way } from '../network/types';
 import { mapLanguages } from '../trails/mapLanguages';
 
@@ -14,17 +14,13 @@ import { mapLanguages } from '../trails/mapLanguages';
 export type Offset = [eastM: number, northM: number];
 
 const ORIGIN: LatLon = { lat: 60.3, lon: 24.5 };
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export function offsetToLatLon([eastM, northM]: Offset): LatLon {
-  return {
-    lat: ORIGIN.lat + northM / METRES_PER_DEGREE,
-    lon: ORIGIN.lon + eastM / METRES_PER_DEGREE / Math.cos(ORIGIN.lat * RADIANS_PER_DEGREE),
-  };
+  return offsetPosition(ORIGIN, eastM, northM);
 }
 
 export function createPositions(...offsets: Offset[]): Position[] {
-  return offsets.map(offsetToLatLon).map(toPosition);
+  return offsets.map(offsetToLatLon).map(toLonLat);
 }
 
 export function createRectangleRing([west, south]: Offset, [east, north]: Offset): Position[] {

@@ -1,8 +1,7 @@
 import Flatbush from 'flatbush';
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@/lib/geo/getDistanceM';
+import { METRES_PER_LAT_DEGREE } from '@/lib/geo/getBoundsAround';
+import { RADIANS_PER_DEGREE } from '@/lib/geo/getDistanceM';
 import type { LatLon } from '@/lib/geo/types';
-
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export interface PositionIndex {
   /** Returns the index of the nearest position within `maxDistanceM`, or undefined. */
@@ -19,7 +18,7 @@ export function createPositionIndex(positions: readonly LatLon[]): PositionIndex
   index.finish();
 
   const findNeighbors = ({ lat, lon }: LatLon, maxCount: number, maxDistanceM: number): number[] =>
-    index.neighbors(lon * lonScale, lat, maxCount, maxDistanceM / METRES_PER_DEGREE);
+    index.neighbors(lon * lonScale, lat, maxCount, maxDistanceM / METRES_PER_LAT_DEGREE);
   return {
     findNearest: (position, maxDistanceM) => findNeighbors(position, 1, maxDistanceM)[0],
     findWithin: (position, maxDistanceM) => findNeighbors(position, Infinity, maxDistanceM),

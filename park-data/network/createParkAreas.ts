@@ -1,9 +1,10 @@
 import { multiPolygon, simplify } from '@turf/turf';
 import type { Feature, MultiPolygon } from 'geojson';
+
+import { fromLonLat } from '@/lib/map/geoJson';
 import { type ContainmentTest, createContainmentTest } from '../geometry/createContainmentTest';
 import { createPositionIndex } from '../geometry/createPositionIndex';
 import { densifyPath } from '../geometry/densifyPath';
-import { toLatLon } from '../geometry/positions';
 
 /** Trails this close to the boundary count towards the park's total. */
 const MARGIN_RADIUS_M = 300;
@@ -32,7 +33,7 @@ export function createParkAreas(boundary: Feature<MultiPolygon>): ParkAreas {
   }).geometry;
   const isInOutline = createContainmentTest(outline);
   const outlineIndex = createPositionIndex(
-    outline.coordinates.flatMap(([ring]) => densifyPath(ring.map(toLatLon), BOUNDARY_STEP_M)),
+    outline.coordinates.flatMap(([ring]) => densifyPath(ring.map(fromLonLat), BOUNDARY_STEP_M)),
   );
   const createBufferTest =
     (radiusM: number): ContainmentTest =>

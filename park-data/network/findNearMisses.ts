@@ -1,6 +1,7 @@
 import { nearestPointOnLine, lineString } from '@turf/turf';
+
+import { toLonLat } from '@/lib/map/geoJson';
 import { createPositionIndex } from '../geometry/createPositionIndex';
-import { toPosition } from '../geometry/positions';
 import { createAdjacency, getIncidentSegments, getOppositeVertex } from './adjacency';
 import type { Adjacency, Segment, Vertex } from './types';
 
@@ -33,8 +34,8 @@ function findSegmentsWithinDetour(adjacency: Adjacency, start: Vertex): Set<Segm
 }
 
 function getGapM(vertex: Vertex, { from, to }: Segment): number {
-  const line = lineString([toPosition(from), toPosition(to)]);
-  return nearestPointOnLine(line, toPosition(vertex), { units: 'meters' }).properties.pointDistance;
+  const line = lineString([toLonLat(from), toLonLat(to)]);
+  return nearestPointOnLine(line, toLonLat(vertex), { units: 'meters' }).properties.pointDistance;
 }
 
 /** Returns the dead ends that almost meet another way. The build reports them and joins none. */

@@ -1,6 +1,6 @@
+import { fromLonLat } from '@/lib/map/geoJson';
 import type { WayType } from '@/lib/park/types';
 import type { BikeRuns } from '../curation/networkCuration';
-import { toLatLon } from '../geometry/positions';
 import type { Sources } from '../sources/readSources';
 import type { Way } from './types';
 
@@ -34,7 +34,7 @@ export function selectWalkableWays(ways: Sources['ways'], bikeRuns: BikeRuns): W
     .flatMap(({ geometry, properties: { highway, service, name } }) => {
       const wayType = WAY_TYPE_BY_HIGHWAY[highway];
       if (wayType === undefined || service === 'driveway') return [];
-      return { positions: geometry.coordinates.map(toLatLon), wayType, wayName: name ?? null };
+      return { positions: geometry.coordinates.map(fromLonLat), wayType, wayName: name ?? null };
     })
     .filter((way) => way.wayType !== 'path' || !isBikeRun(way, bikeRuns));
 }

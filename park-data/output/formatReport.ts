@@ -1,6 +1,6 @@
 import type { Feature, MultiPolygon } from 'geojson';
 import type { GraphEdge, ParkData } from '@/lib/park/types';
-import { formatLatLon } from '../geometry/positions';
+import { formatLatLon } from '../geometry/formatLatLon';
 import type { BuiltPark } from '../buildPark';
 import { sumLengthsM } from '../network/adjacency';
 import { measureTrailsNearParkM } from '../trails/measureTrailsNearParkM';

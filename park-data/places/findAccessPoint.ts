@@ -4,9 +4,9 @@ import { getDistanceM } from '@/lib/geo/getDistanceM';
 import { interpolateCoordinate } from '@/lib/geo/interpolateCoordinate';
 import { projectOntoPath } from '@/lib/geo/projectOntoPath';
 import type { Coordinate, LatLon } from '@/lib/geo/types';
+import { toLonLat } from '@/lib/map/geoJson';
 import type { Graph } from '@/lib/park/types';
 import { MAX_SNAP_DISTANCE_M } from '@/lib/routing/createEdgeSnapper';
-import { toPosition } from '../geometry/positions';
 
 /** A line that starts on the shore may graze the water polygon by about this much. */
 const MAX_WATER_CROSSING_M = 3;
@@ -21,7 +21,7 @@ function measureWaterCrossingM(start: LatLon, end: LatLon, waterAreas: Feature<P
       { ...end, ele: 0 },
       stepIndex / stepCount,
     );
-    if (waterAreas.some((area) => booleanPointInPolygon(toPosition(sample), area))) crossingM++;
+    if (waterAreas.some((area) => booleanPointInPolygon(toLonLat(sample), area))) crossingM++;
   }
   return crossingM;
 }

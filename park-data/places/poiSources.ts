@@ -2,8 +2,8 @@ import { centroid, multiLineString, nearestPointOnLine } from '@turf/turf';
 import type { Feature } from 'geojson';
 import { getDistanceM } from '@/lib/geo/getDistanceM';
 import type { LatLon } from '@/lib/geo/types';
+import { fromLonLat, toLonLat } from '@/lib/map/geoJson';
 import type { TransitStop } from '@/lib/park/types';
-import { toLatLon, toPosition } from '../geometry/positions';
 import type { Sources } from '../sources/readSources';
 import type { PoiSource } from './curatedPoiSchema';
 
@@ -19,7 +19,7 @@ const SEASONAL_LINES = ['245A'];
 const CLOSED_ACCESS_VALUES = ['private', 'no'];
 
 function getPosition(feature: Feature): LatLon {
-  return toLatLon(centroid(feature).geometry.coordinates);
+  return fromLonLat(centroid(feature).geometry.coordinates);
 }
 
 function selectNearest(candidates: LatLon[], near: LatLon): LatLon[] {
@@ -60,7 +60,7 @@ export function findSourcePositions(sources: PoiSources, source: PoiSource): Lat
         .filter(({ properties }) => properties.natural === 'water')
         .filter(({ properties }) => properties.name === source.name)
         .map(({ geometry }) => multiLineString(geometry.coordinates))
-        .map((shoreline) => nearestPointOnLine(shoreline, toPosition(source.near)));
+        .map((shoreline) => nearestPointOnLine(shoreline, toLonLat(source.near)));
       return selectNearest(shorePoints.map(getPosition), source.near);
     }
   }

@@ -1,6 +1,7 @@
+import { fromLonLat } from '@/lib/map/geoJson';
+
 import { createPositionIndex, type PositionIndex } from '../geometry/createPositionIndex';
 import { densifyPath } from '../geometry/densifyPath';
-import { toLatLon } from '../geometry/positions';
 import type { Sources } from '../sources/readSources';
 
 /** Makes the distance to the nearest shore vertex accurate to 10 m. */
@@ -16,7 +17,7 @@ export function findLakes(areas: Sources['areas']): Lake[] {
   return areas.features.flatMap(({ properties: { natural, name }, geometry }) => {
     if (natural !== 'water' || name === undefined) return [];
     const shore = geometry.coordinates.flatMap((ring) =>
-      densifyPath(ring.map(toLatLon), SHORE_STEP_M),
+      densifyPath(ring.map(fromLonLat), SHORE_STEP_M),
     );
     return { name, shoreIndex: createPositionIndex(shore) };
   });

@@ -3,8 +3,9 @@ import { getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
 import type { LatLon } from '@/lib/geo/types';
 import type { LocalizedText } from '@/lib/i18n/languages';
 import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
+import { isTrailhead } from '@/lib/park/isTrailhead';
 import type { StoredTrailPoint } from '@/lib/park/storedTypes';
-import type { Marking, PoiCategory } from '@/lib/park/types';
+import type { Marking } from '@/lib/park/types';
 import type { Lake } from './findLakes';
 import {
   findCrossingLandmarks,
@@ -17,8 +18,6 @@ import {
 
 /** Within this distance of an end, a POI names that end and a junction is only the trailhead. */
 const END_RADIUS_M = 100;
-/** At an end, these POIs are part of the trailhead and not points of their own. */
-const TRAILHEAD_CATEGORIES: readonly PoiCategory[] = ['parking', 'transit'];
 
 interface TrailCourse {
   geometry: readonly LatLon[];
@@ -58,10 +57,7 @@ export function findTrailPoints(
   }
 
   function isTrailhead({ poiId, vertexIndex }: Landmark): boolean {
-    return (
-      !isFarFromEnds(vertexIndex) &&
-      pois.some(({ id, category }) => id === poiId && TRAILHEAD_CATEGORIES.includes(category))
-    );
+    return !isFarFromEnds(vertexIndex) && pois.some((poi) => poi.id === poiId && isTrailhead(poi));
   }
 
   const start = createEnd('start', 0, startName);

@@ -1,6 +1,6 @@
 import type { WayType } from '@/lib/park/types';
 import type { CuratedTrail } from '../curation/trailCuration';
-import { formatLatLon } from '../geometry/positions';
+import { formatLatLon } from '../geometry/formatLatLon';
 import type { PathFinder } from '../network/createPathFinder';
 import type { Segment, SegmentPath } from '../network/types';
 import { InputError } from '../sources/InputError';

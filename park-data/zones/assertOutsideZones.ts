@@ -1,5 +1,5 @@
 import type { LatLon } from '@/lib/geo/types';
-import { formatLatLon } from '../geometry/positions';
+import { formatLatLon } from '../geometry/formatLatLon';
 import { InputError } from '../sources/InputError';
 import type { ZoneLookup } from './createZoneLookup';
 

@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import type { LatLon } from '@/lib/geo/types';
 import { type CuratedZone, NETWORK_CURATION_PATH } from '../curation/networkCuration';
 import { type ContainmentTest, createContainmentTest } from '../geometry/createContainmentTest';
-import { formatLatLon } from '../geometry/positions';
+import { formatLatLon } from '../geometry/formatLatLon';
 import { InputError } from '../sources/InputError';
 import type { Sources } from '../sources/readSources';
 
