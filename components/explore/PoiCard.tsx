@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ParkThumbnail } from '@/components/map/ParkThumbnail';
+import { toThumbnailLine } from '@/components/map/toThumbnailLine';
 import { PoiBadges } from '@/components/pois/PoiBadges';
 import { SavePoiButton } from '@/components/saved/SavePoiButton';
 import { AppText } from '@/components/ui/AppText';
@@ -24,7 +25,7 @@ export const PoiCard = memo(function PoiCard({ poi }: { poi: Poi }): ReactElemen
   const thumbnail = useMemo(() => {
     const lines = trails
       .filter((trail) => isMarkedTrail(trail) && poi.trailIds.includes(trail.id))
-      .map(({ geometry, colour }) => ({ path: geometry, colour }));
+      .map(toThumbnailLine);
     return (
       <ParkThumbnail
         lines={lines}

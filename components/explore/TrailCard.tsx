@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ParkThumbnail } from '@/components/map/ParkThumbnail';
+import { toThumbnailLine } from '@/components/map/toThumbnailLine';
 import { SaveTrailButton } from '@/components/saved/SaveTrailButton';
 import { MarkingLabel } from '@/components/trails/MarkingLabel';
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +17,7 @@ export const TrailCard = memo(function TrailCard({ trail }: { trail: Trail }): R
   const { t } = useTranslation(['explore', 'trails']);
   const { formatKilometres } = useFormatter();
   const showSheet = useShowSheet();
-  const lines = useMemo(() => [{ path: trail.geometry, colour: trail.colour }], [trail]);
+  const lines = useMemo(() => [toThumbnailLine(trail)], [trail]);
 
   const summary = `${formatKilometres(trail.lengthM)} · ${t(trail.isLoop ? 'trails:loop' : 'trails:oneWay')}`;
   const start = t('from', { name: trail.startName });

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { WakeLock } from '@/components/hike/WakeLock';
 import { useTrail } from '@/components/trails/useTrail';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -12,6 +11,7 @@ import { Note } from '@/components/ui/Note';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePark } from '@/components/ui/usePark';
+import { WakeLock } from '@/components/ui/WakeLock';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { getTrailPoints } from '@/lib/park/getTrailPoints';
 import { useIsOnline } from '@/lib/stores/deviceStore';

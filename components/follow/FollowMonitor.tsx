@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { WakeLock } from '@/components/hike/WakeLock';
 import { useHasPass } from '@/components/pass/useHasPass';
+import { WakeLock } from '@/components/ui/WakeLock';
 import type { FollowState } from '@/lib/follow/followState';
 import { useIsForeground } from '@/lib/stores/deviceStore';
 import { followStore, selectIsFollowing } from '@/lib/stores/followStore';

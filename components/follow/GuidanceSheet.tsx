@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { LocationStateMessage } from '@/components/location/LocationStateMessage';
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import type { FollowState } from '@/lib/follow/followState';
 import { getWinding } from '@/lib/follow/getWinding';
 import { sheetStore } from '@/lib/stores/sheetStore';
@@ -25,8 +25,6 @@ import { useStopFollowing } from './useStopFollowing';
 import { useTurnaround } from './useTurnaround';
 import { useWayToRouteText } from './useWayToRouteText';
 
-/** On a shorter screen, the profile would cover too much of the map. */
-const MIN_TALL_SCREEN_HEIGHT = 700;
 /** The header does not scroll, so its text scales less than body text. */
 const MAX_SUBTITLE_FONT_SCALE = 1.4;
 
@@ -45,7 +43,7 @@ export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
   const closeSheet = useAppStore(sheetStore, (store) => store.closeSheet);
   const winding = useMemo(() => getWinding(route, isReversed), [route, isReversed]);
 
-  const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
+  const isScreenShort = useIsShortScreen();
   const hasRoomForProfile = !isScreenShort && progress.status === 'on_route' && !overdueMessage;
   const profile = <ProgressProfile route={route} guidance={guidance} />;
   return (

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/components/hike/useNow';
 import { useMovingMinutes } from '@/components/trails/useMovingMinutes';
 import { StatRow } from '@/components/ui/StatRow';
+import { useNow } from '@/components/ui/useNow';
 import { getArrivalDaylight } from '@/lib/daylight/getArrivalDaylight';
 import type { Guidance } from '@/lib/follow/getGuidance';
 import { isTurnaroundOverdue, type Turnaround } from '@/lib/follow/getTurnaround';

@@ -1,31 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCreateSettingsAction } from '@/components/location/useCreateSettingsAction';
 import { Note } from '@/components/ui/Note';
-import type { LabelledAction } from '@/components/ui/types';
 import { useServices } from '@/lib/services/ServicesContext';
 import { notificationStore } from '@/lib/stores/notificationStore';
-import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
 const WARNING_PROPS = { icon: 'notifications-off-outline', tone: 'warning' } as const;
 
 /** Says whether a notification will announce the turnaround time, and how to allow it. */
 export function ReminderNote(): ReactElement | null {
-  const { t } = useTranslation(['follow', 'location']);
+  const { t } = useTranslation('follow');
   const { links, notifications } = useServices();
   const permission = useAppStore(notificationStore, (state) => state.permission);
   const hasSchedulingFailed = useAppStore(notificationStore, (state) => state.hasSchedulingFailed);
   const requestPermission = useAppStore(notificationStore, (state) => state.requestPermission);
-  const showToast = useAppStore(toastStore, (state) => state.showToast);
-
-  function createSettingsAction(openSettings: () => Promise<void>): LabelledAction {
-    return {
-      label: t('location:openSettings'),
-      onPress: () =>
-        void openSettings().catch(() => showToast({ message: t('location:settingsFailed') })),
-    };
-  }
+  const createSettingsAction = useCreateSettingsAction();
 
   if (permission === null) return null;
   if (permission === 'requestable') {

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
-
+import { useMapOverlay } from '@/components/ui/useMapOverlay';
 import type { MapOverlay } from '@/lib/map/types';
 import { destinationStore } from '@/lib/stores/destinationStore';
-import { mapStore } from '@/lib/stores/mapStore';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
@@ -10,11 +8,6 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 export function useBannerOverlay(overlay: MapOverlay): void {
   const hasOpenSheet = useAppStore(sheetStore, ({ stack }) => stack.length > 0);
   const hasDestination = useAppStore(destinationStore, ({ destination }) => destination !== null);
-  const setOverlay = useAppStore(mapStore, (store) => store.setOverlay);
 
-  useEffect(() => {
-    if (hasOpenSheet || hasDestination) return undefined;
-    setOverlay(overlay);
-    return () => setOverlay({});
-  }, [hasOpenSheet, hasDestination, overlay, setOverlay]);
+  useMapOverlay(hasOpenSheet || hasDestination ? undefined : overlay);
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useNow } from '@/components/hike/useNow';
+import { useNow } from '@/components/ui/useNow';
 import type { FollowState } from '@/lib/follow/followState';
 import { findWayToStart, getTurnaround, type Turnaround } from '@/lib/follow/getTurnaround';
 import { followStore } from '@/lib/stores/followStore';

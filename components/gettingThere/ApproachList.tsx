@@ -14,7 +14,7 @@ import { settingsStore } from '@/lib/stores/settingsStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { ParkingRow } from './ParkingRow';
-import { StopRow } from './StopRow';
+import { TransitStopRow } from './TransitStopRow';
 
 interface ApproachListProps {
   destination: LatLon;
@@ -49,7 +49,7 @@ export function ApproachList({ destination, onPressPoi }: ApproachListProps): Re
     <ListCard>
       {approaches.map(({ poi, walk }) =>
         poi.transitStop ? (
-          <StopRow
+          <TransitStopRow
             key={poi.id}
             stop={poi}
             detail={describeWalk(walk)}

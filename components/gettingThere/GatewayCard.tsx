@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ParkThumbnail } from '@/components/map/ParkThumbnail';
+import { toThumbnailLine } from '@/components/map/toThumbnailLine';
 import { Card } from '@/components/ui/Card';
 import { usePark } from '@/components/ui/usePark';
 import { getBounds } from '@/lib/geo/getBounds';
@@ -11,7 +12,7 @@ import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import { isTrailhead } from '@/lib/park/isTrailhead';
 import type { Poi } from '@/lib/park/types';
 
-import { StopRow } from './StopRow';
+import { TransitStopRow } from './TransitStopRow';
 
 /** The picture shows the stops and parking places within an hour's walk of the gateway. */
 const PICTURE_RADIUS_M = 3000;
@@ -25,15 +26,13 @@ export function GatewayCard({ gateway, onPress }: { gateway: Poi; onPress(): voi
       (poi) => isTrailhead(poi) && getDistanceM(poi, gateway) <= PICTURE_RADIUS_M,
     );
     const pois = selectSpacedPositions([gateway, ...trailheads], MIN_SYMBOL_DISTANCE_M);
-    const lines = park.trails
-      .filter(isMarkedTrail)
-      .map(({ geometry, colour }) => ({ path: geometry, colour }));
+    const lines = park.trails.filter(isMarkedTrail).map(toThumbnailLine);
     return { pois, lines, bounds: getBounds(pois) };
   }, [park, gateway]);
   return (
     <Card>
       <ParkThumbnail {...picture} style={styles.picture} />
-      <StopRow isPrimary stop={gateway} onPress={onPress} />
+      <TransitStopRow isPrimary stop={gateway} onPress={onPress} />
     </Card>
   );
 }

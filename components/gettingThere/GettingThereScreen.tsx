@@ -17,7 +17,7 @@ import { SPACING } from '@/lib/theme/layout';
 import { ApproachList } from './ApproachList';
 import { GatewayCard } from './GatewayCard';
 import { ParkingList } from './ParkingList';
-import { StopRow } from './StopRow';
+import { TransitStopRow } from './TransitStopRow';
 
 /** The `poiId` search parameter puts the parking place and stops nearest to that POI first. */
 export function GettingThereScreen(): ReactElement {
@@ -50,7 +50,7 @@ export function GettingThereScreen(): ReactElement {
         <Section title={t('otherStops')}>
           <ListCard>
             {otherStops.map((stop) => (
-              <StopRow key={stop.id} stop={stop} onPress={() => showPoi(stop)} />
+              <TransitStopRow key={stop.id} stop={stop} onPress={() => showPoi(stop)} />
             ))}
           </ListCard>
           <AppText variant="caption" color="textMuted">

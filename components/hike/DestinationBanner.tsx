@@ -1,12 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocationNotice } from '@/components/location/useLocationNotice';
 import { useHasPass } from '@/components/pass/useHasPass';
 import { Banner } from '@/components/ui/Banner';
+import { useMapOverlay } from '@/components/ui/useMapOverlay';
 import type { Destination } from '@/lib/hike/types';
 import { destinationStore } from '@/lib/stores/destinationStore';
-import { mapStore } from '@/lib/stores/mapStore';
 import { selectTopSheet, sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
@@ -36,15 +36,10 @@ function RemainingTimeBanner({ destination }: { destination: Destination }): Rea
   const notice = useLocationNotice();
   const hasOpenSheet = useAppStore(sheetStore, (state) => state.stack.length > 0);
   const openSheet = useAppStore(sheetStore, (state) => state.openSheet);
-  const setOverlay = useAppStore(mapStore, (state) => state.setOverlay);
   const clearDestination = useAppStore(destinationStore, (state) => state.clearDestination);
 
   // An open sheet owns the overlay.
-  useEffect(() => {
-    if (hasOpenSheet) return undefined;
-    setOverlay(overlay);
-    return () => setOverlay({});
-  }, [hasOpenSheet, overlay, setOverlay]);
+  useMapOverlay(hasOpenSheet ? undefined : overlay);
 
   return (
     <Banner

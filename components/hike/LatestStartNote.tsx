@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Note } from '@/components/ui/Note';
+import { useNow } from '@/components/ui/useNow';
 import { getStartAdvice } from '@/lib/daylight/getStartAdvice';
 import { useFormatter } from '@/lib/i18n/useFormatter';
-
-import { useNow } from './useNow';
 
 /** Gives the latest start from which a walk of `movingMinutes` ends before sunset. */
 export function LatestStartNote({ movingMinutes }: { movingMinutes: number }): ReactElement {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Note } from '@/components/ui/Note';
 import { StatRow } from '@/components/ui/StatRow';
+import { useNow } from '@/components/ui/useNow';
 import { getSunset } from '@/lib/daylight/getSunset';
 import { ARRIVAL_RADIUS_M } from '@/lib/hike/hasArrived';
 import type { RemainingRoute } from '@/lib/hike/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 
 import { RouteAheadDetails } from './RouteAheadDetails';
-import { useNow } from './useNow';
 
 interface RemainingDetailsProps {
   remaining: RemainingRoute;

@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Note } from '@/components/ui/Note';
 import { StatRow } from '@/components/ui/StatRow';
+import { useNow } from '@/components/ui/useNow';
 import { getArrivalDaylight } from '@/lib/daylight/getArrivalDaylight';
 import type { RouteAhead } from '@/lib/hike/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { SPACING } from '@/lib/theme/layout';
-
-import { useNow } from './useNow';
 
 /** Closer than this, the gap between the fix and the trail may be GPS error alone. */
 const MIN_TRAIL_GAP_M = 40;

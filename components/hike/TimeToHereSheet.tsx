@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { LocationStateMessage } from '@/components/location/LocationStateMessage';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
+import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import type { Destination } from '@/lib/hike/types';
 import { isFarFromPark } from '@/lib/location/isFarFromPark';
 import { destinationStore } from '@/lib/stores/destinationStore';
@@ -21,9 +21,6 @@ import { useDestinationOverlay } from './useDestinationOverlay';
 import { useEndDestination } from './useEndDestination';
 import { useLiveDirections } from './useLiveDirections';
 import { useRemainingSummary, type RemainingSummary } from './useRemainingSummary';
-
-/** On a shorter screen, the top bar and the open sheet leave no room for the path. */
-const MIN_TALL_SCREEN_HEIGHT = 700;
 
 /** Minimising this sheet leaves the destination on the map, in `DestinationBanner`. */
 export function TimeToHereSheet({ destination }: { destination: Destination }): ReactElement {
@@ -39,7 +36,7 @@ export function TimeToHereSheet({ destination }: { destination: Destination }): 
   const remaining = directions && !isFarFromPark(directions.position) ? directions.remaining : null;
   const hasArrived = remaining?.status === 'arrived';
   const summary = useRemainingSummary(hasArrived ? null : remaining);
-  const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
+  const isScreenShort = useIsShortScreen();
   const sheetRef = useRef<SheetHandle>(null);
 
   function handleDirectionsPress(): void {

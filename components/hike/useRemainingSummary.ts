@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@/components/ui/useNow';
 import { getArrivalDaylight } from '@/lib/daylight/getArrivalDaylight';
 import type { RemainingRoute } from '@/lib/hike/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
-
-import { useNow } from './useNow';
 
 export interface RemainingSummary {
   /** The time and distance, or the reason why there is no time. */

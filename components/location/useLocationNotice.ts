@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '@/components/hike/useNow';
 import type { IconName } from '@/components/ui/Icon';
 import { navigateToTab } from '@/components/ui/navigation';
 import type { Tone } from '@/components/ui/tones';
 import type { LabelledAction } from '@/components/ui/types';
+import { useNow } from '@/components/ui/useNow';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { getFixAgeMinutes } from '@/lib/location/fixAge';
 import { getDistanceToParkM } from '@/lib/location/getDistanceToParkM';
 import type { LocationStatus } from '@/lib/location/types';
 import { useServices } from '@/lib/services/ServicesContext';
 import { locationStore } from '@/lib/stores/locationStore';
-import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
+import { useCreateSettingsAction } from './useCreateSettingsAction';
 import { useLocationStatus } from './useLocationStatus';
 import { useRequestLocation } from './useRequestLocation';
 
@@ -46,15 +46,11 @@ export function useLocationNotice(): LocationNotice | null {
   const { links, location } = useServices();
   const status = useLocationStatus();
   const fix = useAppStore(locationStore, (state) => (status === 'ready' ? null : state.fix));
-  const showToast = useAppStore(toastStore, (state) => state.showToast);
+  const createSettingsAction = useCreateSettingsAction();
   const requestLocation = useRequestLocation();
   const nowMs = useNow();
   if (status === 'ready') return null;
 
-  const createSettingsAction = (openSettings: () => Promise<void>): LabelledAction => ({
-    label: t('openSettings'),
-    onPress: () => void openSettings().catch(() => showToast({ message: t('settingsFailed') })),
-  });
   const actions: Partial<Record<NoticeStatus, LabelledAction>> = {
     requestable: { label: t('allowLocation'), onPress: requestLocation },
     denied: createSettingsAction(() => links.openSystemSettings()),

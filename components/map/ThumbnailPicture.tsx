@@ -15,9 +15,14 @@ import type { Poi } from '@/lib/park/types';
 import { RADIUS } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
 
+export interface ThumbnailLine {
+  path: readonly LatLon[];
+  /** `#RRGGBB`. */
+  colour: string;
+}
+
 export interface ThumbnailContent {
-  /** `colour` is `#RRGGBB`. */
-  lines?: readonly { path: readonly LatLon[]; colour: string }[];
+  lines?: readonly ThumbnailLine[];
   pois?: readonly Poi[];
   /** Defaults to the extent of `lines` and `pois`. */
   bounds?: Bounds;

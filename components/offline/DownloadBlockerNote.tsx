@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,6 @@ import { useFormatBytes } from './useFormatBytes';
 
 export function DownloadBlockerNote({ blocker }: { blocker: DownloadBlocker }): ReactElement {
   const { t } = useTranslation('offline');
-  const router = useRouter();
   const formatBytes = useFormatBytes();
 
   switch (blocker) {

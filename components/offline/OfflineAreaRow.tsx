@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,6 @@ import { useFormatBytes } from './useFormatBytes';
 /** A `ListCard` row that summarises the offline areas and opens their screen. */
 export function OfflineAreaRow(): ReactElement {
   const { t } = useTranslation('offline');
-  const router = useRouter();
   const formatBytes = useFormatBytes();
   const hasPass = useHasPass();
   const areasById = useAppStore(offlineAreaStore, (state) => state.areas);

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ParkThumbnail } from '@/components/map/ParkThumbnail';
+import { toThumbnailLine } from '@/components/map/toThumbnailLine';
 import { usePark } from '@/components/ui/usePark';
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
 import { PARK_CENTER } from '@/lib/map/parkBounds';
@@ -22,7 +23,7 @@ export const PassHero = memo(function PassHero(): ReactElement {
   const { colors } = useTheme();
   const { trails } = usePark();
   const lines = HERO_TRAIL_IDS.flatMap((trailId) => trails.filter(({ id }) => id === trailId)).map(
-    ({ geometry, colour }) => ({ path: geometry, colour }),
+    toThumbnailLine,
   );
 
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,6 @@ interface PassLockedSheetProps {
 /** Replaces a pass-only sheet while the pass is absent. */
 export function PassLockedSheet({ title, onClose }: PassLockedSheetProps): ReactElement {
   const { t } = useTranslation('pass');
-  const router = useRouter();
   const hasTrialOffer = useAppStore(entitlementStore, (state) => canStartTrial(state.entitlement));
 
   return (

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { IconButton } from '@/components/ui/IconButton';
 import { navigateBack } from '@/components/ui/navigation';
+import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import { entitlementStore } from '@/lib/stores/entitlementStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { SHEET_GUTTER, SPACING } from '@/lib/theme/layout';
@@ -27,7 +28,7 @@ export function PassScreen(): ReactElement {
   const { t } = useTranslation('pass');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isScreenShort = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT;
+  const isScreenShort = useIsShortScreen(MIN_TALL_SCREEN_HEIGHT);
   const entitlement = useAppStore(entitlementStore, (state) => state.entitlement);
   const [isScrolled, setIsScrolled] = useState(false);
 

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,6 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 /** Counts down the trial's last minutes on the map, for a hiker who missed the toast. */
 export function TrialChip(): ReactElement | null {
   const { t } = useTranslation('pass');
-  const router = useRouter();
   const entitlement = useAppStore(entitlementStore, (state) => state.entitlement);
 
   if (!isTrialEnding(entitlement)) return null;

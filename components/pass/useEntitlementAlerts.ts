@@ -1,4 +1,4 @@
-import { usePathname, useRouter } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,6 @@ const ALERT_DURATION_MS = 10_000;
 /** Shows a toast on any screen when the trial is about to end or the features lock. */
 export function useEntitlementAlerts(): void {
   const { t } = useTranslation('pass');
-  const router = useRouter();
   const services = useServices();
   // The Pass screen states the same, and the toast would cover its buttons.
   const isPassScreenOpen = usePathname() === '/pass';
@@ -35,6 +34,6 @@ export function useEntitlementAlerts(): void {
             durationMs: ALERT_DURATION_MS,
           });
       }),
-    [isPassScreenOpen, router, services, t],
+    [isPassScreenOpen, services, t],
   );
 }

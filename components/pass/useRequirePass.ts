@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useHasPass } from './useHasPass';
@@ -6,9 +6,5 @@ import { useHasPass } from './useHasPass';
 /** Returns a function that runs `action` with the pass, and opens the Pass screen without it. */
 export function useRequirePass(): (action: () => void) => void {
   const hasPass = useHasPass();
-  const router = useRouter();
-  return useCallback(
-    (action) => (hasPass ? action() : router.navigate('/pass')),
-    [hasPass, router],
-  );
+  return useCallback((action) => (hasPass ? action() : router.navigate('/pass')), [hasPass]);
 }

@@ -7,12 +7,12 @@ import { createThemedStyles } from './createThemedStyles';
 
 /** Stands where a locked figure would be. It holds no value, so there is none to read out. */
 export function BlurredFigure(): ReactElement {
-  return <View style={useStyles().smudge} />;
+  return <View style={useStyles().placeholder} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   // A shadow blurs alike on both platforms; a blur view or an SVG filter does not on Android.
-  smudge: {
+  placeholder: {
     width: 28,
     height: 6,
     marginTop: 13,

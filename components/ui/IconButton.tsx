@@ -18,7 +18,6 @@ interface IconButtonProps {
   color?: keyof ThemeColors;
   isDisabled?: boolean;
   isSelected?: boolean;
-  accessibilityHint?: string;
 }
 
 export function IconButton({
@@ -29,7 +28,6 @@ export function IconButton({
   color = 'textPrimary',
   isDisabled = false,
   isSelected,
-  accessibilityHint,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -37,7 +35,6 @@ export function IconButton({
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      accessibilityHint={accessibilityHint}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant], isDisabled && styles.disabled]}

@@ -16,7 +16,6 @@ interface ScreenProps {
   children: ReactNode;
   /** Docked under the content and above the keyboard. */
   actions?: ReactNode;
-  headerActions?: ReactNode;
   onBack?(): void;
   /** False when `children` scroll by themselves, as a virtualised list does. */
   isScrollable?: boolean;
@@ -27,7 +26,6 @@ export function Screen({
   title,
   children,
   actions,
-  headerActions,
   onBack = navigateBack,
   isScrollable = true,
 }: ScreenProps): ReactElement {
@@ -49,7 +47,6 @@ export function Screen({
         <AppText role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
-        {headerActions}
       </View>
       {isScrollable ? (
         <ScrollView

@@ -15,7 +15,6 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  onSubmit?(): void;
   autoFocus?: boolean;
 }
 
@@ -26,7 +25,6 @@ export function SearchField({
   label,
   value,
   onChangeText,
-  onSubmit,
   autoFocus,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +48,6 @@ export function SearchField({
         maxFontSizeMultiplier={1.5}
         value={value}
         onChangeText={onChangeText}
-        onSubmitEditing={() => onSubmit?.()}
         style={styles.input}
       />
       {value !== '' && (

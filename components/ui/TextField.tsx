@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/lib/theme/layout';
@@ -8,13 +8,12 @@ import { useTheme } from '@/lib/theme/useTheme';
 import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** A unit shown at the end of the field. */
   unit?: string;
   hint?: string;
   error?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -22,8 +21,6 @@ export function TextField({
   unit,
   hint,
   error,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -40,14 +37,8 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accentText}
           maxFontSizeMultiplier={2}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
           {...inputProps}
         />

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { SPACING } from '@/lib/theme/layout';
 
-import { createThemedStyles } from './createThemedStyles';
 import { ToastView } from './ToastView';
 
 /** Clears the tab bar and a docked action row. */
 const BOTTOM_OFFSET = 80;
 
 export function ToastHost(): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useAppStore(toastStore, (state) => state.toasts);
   return (
@@ -25,7 +23,7 @@ export function ToastHost(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   host: {
     position: 'absolute',
     left: SPACING.lg,
@@ -33,4 +31,4 @@ const useStyles = createThemedStyles(() => ({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-}));
+});

@@ -4,6 +4,8 @@ import type { CameraTarget, MapOverlay } from '@/lib/map/types';
 import { useServices } from '@/lib/services/ServicesContext';
 import { mapStore } from '@/lib/stores/mapStore';
 
+import { useMapOverlay } from './useMapOverlay';
+
 interface SheetMapEffects {
   overlay: MapOverlay | undefined;
   cameraTarget: CameraTarget | null | undefined;
@@ -21,13 +23,9 @@ export function useSheetMapEffects({
   isMeasured,
   coveredHeight,
 }: SheetMapEffects): void {
-  const { setOverlay, setSheetHeight, moveCamera } = mapStore.getStore(useServices()).getState();
+  const { setSheetHeight, moveCamera } = mapStore.getStore(useServices()).getState();
 
-  useEffect(() => {
-    if (!overlay) return;
-    setOverlay(overlay);
-    return () => setOverlay({});
-  }, [overlay, setOverlay]);
+  useMapOverlay(overlay);
 
   useEffect(() => {
     if (isMeasured) setSheetHeight(coveredHeight);

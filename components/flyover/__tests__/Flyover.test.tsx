@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { WakeLock } from '@/components/hike/WakeLock';
+import { WakeLock } from '@/components/ui/WakeLock';
 import { pressButton } from '@/dev/testing/appActions';
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { mapStore } from '@/lib/stores/mapStore';

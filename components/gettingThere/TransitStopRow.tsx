@@ -12,7 +12,7 @@ import { SPACING } from '@/lib/theme/layout';
 import { SeasonalServiceNote } from './SeasonalServiceNote';
 import { useDirections } from './useDirections';
 
-interface StopRowProps {
+interface TransitStopRowProps {
   stop: Poi;
   onPress(): void;
   /** Follows the stop's lines. */
@@ -21,7 +21,12 @@ interface StopRowProps {
 }
 
 /** A stop with its lines, and the journeys to it and from it. */
-export function StopRow({ stop, onPress, detail, isPrimary = false }: StopRowProps): ReactElement {
+export function TransitStopRow({
+  stop,
+  onPress,
+  detail,
+  isPrimary = false,
+}: TransitStopRowProps): ReactElement {
   const { t } = useTranslation('gettingThere');
   const { planJourneyTo, planJourneyFrom } = useDirections();
   const lines = stop.transitStop?.lines ?? [];
