@@ -64,8 +64,6 @@ export function LocationReadout(): ReactElement | null {
           {coordinates ? (
             <AppText
               variant="captionStrong"
-              numberOfLines={1}
-              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.digits}
             >

@@ -74,7 +74,8 @@ export function Banner({
   const bodyStyle = [styles.body, onDismiss && styles.dismissibleBody];
   return (
     <View
-      aria-live="polite"
+      // A pressable banner shows live figures, which a screen reader must not repeat at each change.
+      aria-live={onPress ? 'off' : 'polite'}
       style={[
         styles.banner,
         { backgroundColor: colors[isNeutral ? 'surface' : toneColors.surface] },

@@ -45,12 +45,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceInverse,
     boxShadow: FLOATING_SHADOW,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
   },
-  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  // A message that does not fit beside the action takes the full width, and the action wraps below.
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '45%',
+    maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
     justifyContent: 'center',
   },
