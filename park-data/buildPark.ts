@@ -5,8 +5,8 @@ import { readTrailCuration } from './curation/trailCuration';
 import { buildNetwork, type Network } from './network/buildNetwork';
 import { encodeGraph } from './output/encodeGraph';
 import { storedParkSchema } from './output/storedParkSchema';
-import { buildPois } from './places/buildPois';
-import { locatePois } from './places/locatePois';
+import { buildPois } from './pois/buildPois';
+import { locatePois } from './pois/locatePois';
 import type { Sources } from './sources/readSources';
 import { buildTrails } from './trails/buildTrails';
 import { comparePublishedLengths, type LengthComparison } from './trails/comparePublishedLengths';
@@ -15,7 +15,7 @@ import { findPoiLandmarks } from './trails/landmarks';
 import { assertOutsideZones } from './zones/assertOutsideZones';
 import { createZoneLookup } from './zones/createZoneLookup';
 
-const POI_CURATION_PATH = 'park-data/curation/places';
+const POI_CURATION_PATH = 'park-data/curation/pois';
 
 export interface BuiltPark {
   stored: StoredPark;

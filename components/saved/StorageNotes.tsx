@@ -20,7 +20,7 @@ export function StorageNotes(): ReactElement {
   const hasFailedWrites = useAppStore(storageQueueStore, (state) => state.failedWriteCount > 0);
 
   function reloadRecords(): void {
-    for (const kind of SAVED_KINDS) void getRecordEditor(services, kind).reload();
+    for (const kind of SAVED_KINDS) void getRecordEditor(services, kind).reloadRecords();
   }
 
   return (

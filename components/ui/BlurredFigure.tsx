@@ -6,7 +6,7 @@ import { RADIUS } from '@/lib/theme/layout';
 import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 
-/** Stands where a locked figure would be. It holds no value, so there is none to read out. */
+/** The placeholder of a locked figure. It holds no value, so there is none to read out. */
 export function BlurredFigure(): ReactElement {
   const styles = useStyles();
   return (

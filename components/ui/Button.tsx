@@ -57,7 +57,7 @@ export function Button({
   const { colors } = useTheme();
   const isInRow = useContext(ButtonRowContext);
   const isDense = useIsNarrowScreen() && isInRow;
-  // The lock says that a press opens Pass, so it stays where other icons give way.
+  // The lock says that a press opens Pass, so it stays where other icons are hidden.
   const isIconVisible = !isLoading && (!isDense || icon?.startsWith('lock'));
   const labelColor = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
   const hasDisabledFill = isDisabled && variant !== 'text';

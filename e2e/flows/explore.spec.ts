@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('a hiker browses Explore, opens a place and searches with a typo', async ({ app, page }) => {
+test('a hiker browses Explore, opens a POI and searches with a typo', async ({ app, page }) => {
   await app.open({ path: '/explore' });
   await page.getByRole('radio', { name: 'Campfires' }).click();
   await page.getByRole('checkbox', { name: 'Lesser-known only' }).click();

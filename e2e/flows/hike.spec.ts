@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 
 const { destination, path } = getTestHike();
 
-test('a hiker walks to a place and shares their position on the way', async ({ app, page }) => {
+test('a hiker walks to a POI and shares their position on the way', async ({ app, page }) => {
   await app.open({ hasPass: true });
   await app.setFake('location', { position: path[0] });
   await app.openSheet({ type: 'poi', poiId: destination.id });

@@ -42,7 +42,7 @@ async function hideNonSymbolLayers(page: Page): Promise<void> {
   });
 }
 
-test('acceptance 1: offline, the map draws every trail and all 91 places, under the banner', async ({
+test('acceptance 1: offline, the map draws every trail and all 91 POIs, under the banner', async ({
   app,
   page,
 }) => {
@@ -92,7 +92,7 @@ test('a press beside a shared path offers every trail on it', async ({ app, page
   }
 });
 
-test('the camera cannot lose the park', async ({ app, page }) => {
+test('the camera stays within the bounds of the park', async ({ app, page }) => {
   const helsinki = { lat: 60.17, lon: 24.94 };
   await app.open();
   await app.waitForMap();

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 
-test('places without the pass, offline', async ({ app, page }) => {
+test('POIs without the pass, offline', async ({ app, page }) => {
   await app.open();
   await app.openSheet({ type: 'poi', poiId: 'mustalampi-campfire' });
   await app.capture('poi-campfire');
@@ -12,7 +12,7 @@ test('places without the pass, offline', async ({ app, page }) => {
   await app.capture('poi-parking-offline');
 });
 
-test('places with the pass, online', async ({ app, page }) => {
+test('POIs with the pass, online', async ({ app, page }) => {
   await app.open({ isOnline: true });
   await app.setFake('location', {
     permission: 'precise',

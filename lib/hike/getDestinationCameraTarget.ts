@@ -4,7 +4,7 @@ import type { CameraTarget } from '@/lib/map/types';
 
 import type { Destination, Directions } from './types';
 
-/** Shows a place together with the paths around it. */
+/** Shows the destination together with the paths around it. */
 const DESTINATION_ZOOM = 15;
 
 /** Frames the hiker, the destination and the way between them, or the destination alone. */

@@ -24,7 +24,7 @@ export interface RecordEditor<Value> {
   /** Reads the collection once. The edits below wait for it. */
   hydrate(): Promise<void>;
   /** Reads the collection again after a failed read, and adds the records that were missing. */
-  reload(): Promise<void>;
+  reloadRecords(): Promise<void>;
   /** Resolves to the record under its unique name, or to an existing duplicate. */
   addRecord(record: Value): Promise<Value>;
   /** Ignores a `name` that `findNameProblem` rejects. */
@@ -70,7 +70,7 @@ export function createRecordEditor<Value extends { name?: string }>({
     return namedRecord;
   }
 
-  async function reload(): Promise<void> {
+  async function reloadRecords(): Promise<void> {
     const storedRecords = await collection.readAll(services);
     const knownIds = new Set([...getRecords().map(getId), ...editedIds]);
     setRecords([
@@ -86,13 +86,13 @@ export function createRecordEditor<Value extends { name?: string }>({
   }
 
   function hydrate(): Promise<void> {
-    return (hydration ??= reload());
+    return (hydration ??= reloadRecords());
   }
 
   return {
     collectionKey: collection.key,
     hydrate,
-    reload,
+    reloadRecords,
 
     async addRecord(record) {
       await hydrate();

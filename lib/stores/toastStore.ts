@@ -14,7 +14,7 @@ interface ToastState {
 }
 
 const DEFAULT_DURATION_MS = 4000;
-/** More would cover the screen; the oldest gives way. */
+/** More would cover the screen; the oldest is dropped. */
 const MAX_TOAST_COUNT = 3;
 
 export const toastStore = defineStore<ToastState>((set, get) => {

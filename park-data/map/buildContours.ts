@@ -35,7 +35,7 @@ export function buildContours({
   elevationsM,
 }: ElevationModel): Feature<MultiLineString>[] {
   const [west, south, east, north] = bounds;
-  const toPosition = ([x, y]: Position): Position => [
+  const gridToLonLat = ([x, y]: Position): Position => [
     west + (x / columnCount) * (east - west),
     north - (y / rowCount) * (north - south),
   ];
@@ -47,7 +47,7 @@ export function buildContours({
     .size([columnCount, rowCount])
     .thresholds(thresholds)(Array.from(elevationsM))
     .map(({ value, coordinates }) => {
-      const lines = coordinates.flat().flatMap((ring) => clipRing(ring.map(toPosition)));
+      const lines = coordinates.flat().flatMap((ring) => clipRing(ring.map(gridToLonLat)));
       return mergeLines(
         lines.map((line) => simplifyLine(line, TOLERANCE_M)),
         { ele: value },

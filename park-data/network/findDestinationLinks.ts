@@ -2,7 +2,7 @@ import { getDistanceM } from '@/lib/geo/getDistanceM';
 import type { PathFinder } from './createPathFinder';
 import type { Segment, Vertex } from './types';
 
-/** Hikers walk directly between places this close, such as a bus stop and its trailhead. */
+/** Hikers walk directly between POIs this close, such as a bus stop and its trailhead. */
 const MAX_LINK_DISTANCE_M = 1200;
 
 /**

@@ -11,7 +11,7 @@ test('a trail card opens the trail on the map', async () => {
   expect(screen.getByRole('button', { name: 'Show on map' })).toBeOnTheScreen();
 });
 
-test('a place card opens the place on the map', async () => {
+test('a POI card opens the POI on the map', async () => {
   await renderApp({ url: '/explore' });
   await pressControl('Huts', 'radio');
   await pressButton(/^Takala lean-to/);
@@ -32,7 +32,7 @@ test('pressing the selected length again clears it', async () => {
   expect(screen.getByText('Korpinkierros')).toBeOnTheScreen();
 });
 
-test('the lesser-known filter hides well-known places', async () => {
+test('the lesser-known filter hides well-known POIs', async () => {
   await renderApp({ url: '/explore' });
   await pressControl('Campfires', 'radio');
   await pressControl('Lesser-known only', 'checkbox');

@@ -77,7 +77,7 @@ test('closing levels the camera and removes the marker', async () => {
   });
 });
 
-test('with reduced motion the camera cuts from place to place', async () => {
+test('with reduced motion the camera cuts from one trail point to the next', async () => {
   useReducedMotion.mockReturnValue(true);
   const { getMapState } = await startFlyover();
   const firstCursor = getMapState().cursor;

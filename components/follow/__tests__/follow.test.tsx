@@ -35,7 +35,7 @@ test('the distance left falls as the hiker advances', async () => {
   expect(screen.getByText('2.8 km')).toBeOnTheScreen();
 });
 
-test('the next place is the first one ahead', async () => {
+test('the next POI is the first one ahead', async () => {
   await walkTo(await startWalk(), 2900, 50);
   expect(screen.getByText(/^Next: Mustalampi/)).toBeOnTheScreen();
 });

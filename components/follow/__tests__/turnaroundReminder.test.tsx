@@ -11,7 +11,7 @@ import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime } from '@/dev/testing/renderApp';
 import { getSunset } from '@/lib/daylight/getSunset';
 
-describe('the turn-back reminder', () => {
+describe('the turnaround reminder', () => {
   test('is scheduled once, for the time on the sheet and before sunset', async () => {
     const notifications = getPendingNotifications(await startWalk());
     const [{ deliveryTime }] = notifications;

@@ -38,7 +38,7 @@ describe('time to here', () => {
     expect(getStatValue('Left, moving')).toBeLessThan(minutes);
   });
 
-  it('shows the time left as soon as a place is tapped', async () => {
+  it('shows the time left as soon as a POI is pressed', async () => {
     const app = await renderHike();
     await app.openSheet({ type: 'poi', poiId: destination.id });
     expect(screen.getByText(/^\d+ min · [\d.]+ km along trails$/)).toBeOnTheScreen();
@@ -168,7 +168,7 @@ describe('share position', () => {
     ]);
   });
 
-  it('clears the history for good', async () => {
+  it('clears the history permanently', async () => {
     const app = await renderHike({}, { url });
     await pressButton('Share position');
     await pressButton('Clear history');

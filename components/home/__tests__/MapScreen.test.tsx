@@ -16,7 +16,7 @@ test('a press on empty ground closes a detail sheet', async () => {
   expect(queryTrailTitle()).toBeNull();
 });
 
-test('the tab bar gives way to a sheet', async () => {
+test('the tab bar is hidden while a sheet is open', async () => {
   const app = await renderApp();
   expect(screen.getAllByRole('tab')).toHaveLength(4);
   await app.openSheet(TRAIL_SHEET);

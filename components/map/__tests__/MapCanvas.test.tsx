@@ -39,7 +39,7 @@ async function renderWithLocation(): Promise<FakeServices> {
 }
 
 describe('the map', () => {
-  test('acceptance 1: offline on a fresh install, it has the trails, 91 places and the banner', async () => {
+  test('acceptance 1: offline on a fresh install, it has the trails, 91 POIs and the banner', async () => {
     const { services } = await renderApp({ isOnline: false });
 
     expect(services.map.getSource('trails')).toMatchObject({
@@ -50,7 +50,7 @@ describe('the map', () => {
     expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
   });
 
-  test('labels the places in the current language', async () => {
+  test('labels the POIs in the current language', async () => {
     const { services } = await renderApp();
     await act(async () =>
       settingsStore.getStore(services).getState().updateSettings({ language: 'fi' }),

@@ -95,7 +95,7 @@ describe('field cases', () => {
     );
   });
 
-  test('one wild fix raises no alert', () => {
+  test('one outlier fix raises no alert', () => {
     const fixes = walkOffsets([
       [0, 0],
       [1000, 0],
@@ -104,7 +104,7 @@ describe('field cases', () => {
     expect(replayFixes(LINE, fixes).events).toEqual([]);
   });
 
-  test('one wild fix onto another part of the route does not move the progress', () => {
+  test('one outlier fix onto another part of the route does not move the progress', () => {
     const fixes = walkOffsets([
       [0, 0],
       [0, 400],

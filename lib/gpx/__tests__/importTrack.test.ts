@@ -71,7 +71,7 @@ describe('on the trails', () => {
     expect(getRelativeError(track.distanceM, 3 * measurePath(stretch).distanceM)).toBeLessThan(0.1);
   });
 
-  test('one wild point in a recording is not an excursion', async () => {
+  test('one outlier in a recording is not an excursion', async () => {
     const points = simulateWalk(trail.geometry, { intervalS: 5 });
     points[200] = offsetPosition(points[200], 0, 900);
     expect((await importSegments([points])).distanceM).toBeCloseTo(trail.lengthM, -1);
@@ -105,7 +105,7 @@ describe('off the trails', () => {
     expect(offTrailM / measurePath(shortcut).distanceM).toBeGreaterThan(0.5);
   });
 
-  test('noisy elevations on level ground add no climb worth mentioning', async () => {
+  test('noisy elevations on level ground add negligible ascent', async () => {
     const points = simulateWalk(
       createLocalPath([
         [0, 0],
@@ -131,7 +131,7 @@ describe('off the trails', () => {
     expect(Math.abs(ascentM - 40)).toBeLessThan(4);
   });
 
-  test('placeholder elevations add no climb', async () => {
+  test('placeholder elevations add no ascent', async () => {
     const points = createLocalPath([
       [0, 0, 0],
       [100, 0, 50],

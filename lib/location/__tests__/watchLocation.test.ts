@@ -28,7 +28,7 @@ beforeEach(() => {
 it.each([
   ['normal', [0, 10, 20, 30, 40, 50, 60]],
   ['power_saving', [0, 30, 60]],
-] as const)('in %s mode, thins one fix a second to the seconds %j', (mode, expectedSeconds) => {
+] as const)('in %s mode, throttles one fix a second to the seconds %j', (mode, expectedSeconds) => {
   startWatch(mode);
   jest.advanceTimersByTime(60_000);
   expect(updateTimesMs.map((timeMs) => timeMs / 1000)).toEqual(expectedSeconds);

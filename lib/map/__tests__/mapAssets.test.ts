@@ -62,7 +62,7 @@ describe('the bundled map', () => {
     expect(labels.filter((label) => toDrawableText(label) !== label)).toEqual([]);
   });
 
-  test('lets the camera reach every place and trail', () => {
+  test('lets the camera reach every POI and trail', () => {
     const positions = [...pois, ...trails.flatMap(({ geometry }) => geometry)];
     const unreachable = positions.filter(
       (position) =>
@@ -71,7 +71,7 @@ describe('the bundled map', () => {
     expect(unreachable).toEqual([]);
   });
 
-  test('separates every pair of places at the closest zoom', () => {
+  test('separates every pair of POIs at the closest zoom', () => {
     const minDistanceM =
       Math.SQRT2 * DISC_BOX_SIZE * getMetresPerPoint(pois[0].lat, CAMERA_OPTIONS.maxZoom);
     const crowded = pois.filter((poi) =>

@@ -64,7 +64,7 @@ describe('layOutThumbnail', () => {
     }
   });
 
-  test('keeps the lower rank of two places that would overlap', () => {
+  test('keeps the lower rank of two POIs that would overlap', () => {
     const pois = [2, 1].map((rank) => ({ ...PARK_CENTER, rank }) as Poi);
     const selected = selectSpacedPois(pois, layOutThumbnail(PARK_BOUNDS, size), 22);
     expect(selected.map(({ poi }) => poi.rank)).toEqual([1]);

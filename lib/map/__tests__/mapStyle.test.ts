@@ -148,7 +148,7 @@ describe('the map style', () => {
     },
   );
 
-  test('marks a bookmarked place so that it opens as the place', () => {
+  test('marks a saved POI so that it opens as the POI', () => {
     const bookmark = { ...PARK_CENTER, id: 'saved', name: 'Hut', poiId: 'hut' };
     const { data } = buildSavedPlaceSource([bookmark], MAP_PALETTES.light);
     expect(data.features[0].properties).toEqual({ poiId: 'hut', label: 'Hut' });

@@ -46,7 +46,7 @@ describe('resolveMapPress', () => {
     expect(press.trailIds).toEqual(['blue', 'red']);
   });
 
-  test('reports a place under the finger even on a trail', () => {
+  test('reports a POI under the finger even on a trail', () => {
     const press = resolveFeatures(
       createTrailLine(0, 'blue'),
       createPointFeature(moveNorth(20), { poiId: 'hut' }),
@@ -54,7 +54,7 @@ describe('resolveMapPress', () => {
     expect(press.poiId).toBe('hut');
   });
 
-  test('prefers a trail to a place whose label or rim is only near the finger', () => {
+  test('prefers a trail to a POI whose label or rim is only near the finger', () => {
     const press = resolveFeatures(
       createTrailLine(5, 'blue'),
       createPointFeature(moveNorth(34), { poiId: 'hut' }),
@@ -62,11 +62,11 @@ describe('resolveMapPress', () => {
     expect(press).toMatchObject({ poiId: null, trailIds: ['blue'] });
   });
 
-  test('reports a place by its label away from trails', () => {
+  test('reports a POI by its label away from trails', () => {
     expect(resolveFeatures(createPointFeature(moveNorth(34), { poiId: 'hut' })).poiId).toBe('hut');
   });
 
-  test('picks the nearer of a place and a saved place', () => {
+  test('picks the nearer of a POI and a saved place', () => {
     const press = resolveFeatures(
       createPointFeature(moveNorth(15), { savedPlaceId: 'lunch' }),
       createPointFeature(moveNorth(-10), { poiId: 'hut' }),

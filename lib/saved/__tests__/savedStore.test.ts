@@ -125,7 +125,7 @@ describe('a saved trail', () => {
     await trailEditor.addRecord({ trailId: 'korpinkierros', savedAt });
     await jest.runAllTimersAsync();
     services.storage.controls.setState({ isReadFailing: false });
-    await trailEditor.reload();
+    await trailEditor.reloadRecords();
     await storageQueueStore.getStore(services).getState().retryFailedWrites();
 
     expect(await storedTrails.readAll({ ...services })).toEqual([storedTrail]);
@@ -177,7 +177,7 @@ describe('deleting', () => {
   });
 
   it('stays hidden when the collection is reloaded', async () => {
-    await editor.reload();
+    await editor.reloadRecords();
     expect(getNames()).toEqual(['Place 2']);
   });
 });
@@ -199,7 +199,7 @@ it('stores exactly what the list shows after any sequence of edits and failures'
         if (type === 'rename') void editor.renameRecord(id, name);
         if (type === 'delete') editor.deleteRecord(id);
         if (type === 'undo') editor.undoDeletion(id);
-        if (type === 'reload') void editor.reload();
+        if (type === 'reload') void editor.reloadRecords();
         if (type === 'toggleFailure') controls.setState({ isWriteFailing: index % 2 === 0 });
         await jest.advanceTimersByTimeAsync(type === 'wait' ? 3000 : 100);
       }

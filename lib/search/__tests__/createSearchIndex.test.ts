@@ -26,7 +26,7 @@ test.each([
   ['haukalampi', 'Haukkalampi'],
   ['korpinkeirros', 'Korpinkierros'],
   ['katila', 'Kattila'],
-])('forgives the typo in "%s"', (query, expectedName) => {
+])('tolerates the typo in "%s"', (query, expectedName) => {
   expect(searchRecords(query)[0].name).toContain(expectedName);
 });
 
@@ -36,7 +36,7 @@ test.each([
   ['an extra', 'mustall', 'mustalampi-campfire'],
   ['a wrong', 'sorls', 'sorlampi-parking'],
   ['a swapped', 'korpinkei', 'korpinkierros'],
-])('forgives %s letter in the unfinished word "%s"', (_description, query, expectedId) => {
+])('tolerates %s letter in the unfinished word "%s"', (_description, query, expectedId) => {
   expect(searchIds(query)).toContain(expectedId);
 });
 

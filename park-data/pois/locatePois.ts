@@ -20,7 +20,7 @@ export interface LocatedPoi extends CuratedPoi, LatLon {
  */
 export async function locatePois(
   sources: PoiSources,
-  curationDirectory = join(__dirname, '../curation/places'),
+  curationDirectory = join(__dirname, '../curation/pois'),
 ): Promise<LocatedPoi[]> {
   const pois: LocatedPoi[] = [];
   for (const category of POI_CATEGORIES) {
