@@ -56,14 +56,14 @@ export function findTrailPoints(
     return Math.min(distancesM[index], distancesM[lastIndex] - distancesM[index]) > END_RADIUS_M;
   }
 
-  function isTrailhead({ poiId, vertexIndex }: Landmark): boolean {
+  function isTrailheadLandmark({ poiId, vertexIndex }: Landmark): boolean {
     return !isFarFromEnds(vertexIndex) && pois.some((poi) => poi.id === poiId && isTrailhead(poi));
   }
 
   const start = createEnd('start', 0, startName);
   const end = createEnd('end', lastIndex, endName);
   const landmarks = [
-    ...findPoiLandmarks(geometry, pois).filter((landmark) => !isTrailhead(landmark)),
+    ...findPoiLandmarks(geometry, pois).filter((landmark) => !isTrailheadLandmark(landmark)),
     ...lakeLandmarks,
     ...findCrossingLandmarks(geometry, otherTrails.filter(isMarkedTrail), isFarFromEnds),
   ];
