@@ -10,15 +10,9 @@ const SHORTCUT_PATH = [...geometry.slice(0, 101), ...geometry.slice(230)];
 const WAYPOINT = `<wpt lat="${geometry[60].lat}" lon="${geometry[60].lon}"><name>Lunch</name></wpt>`;
 
 test('importing GPX', async ({ app, page }) => {
-  function pressButton(key: string): Promise<void> {
-    return page
-      .getByRole('button', { name: app.translate(key), exact: true })
-      .dispatchEvent('click');
-  }
-
   async function pickFile(buttonKey: string, name: string, text: string): Promise<void> {
     await app.setFake('documents', { nextFile: { name, text } });
-    await pressButton(buttonKey);
+    await app.getButton(buttonKey).dispatchEvent('click');
   }
 
   await app.open({ path: '/import-gpx', hasPass: true });
@@ -39,9 +33,9 @@ test('importing GPX', async ({ app, page }) => {
       };
     };
   });
-  await pressButton('gpx:chooseAnotherFile');
+  await app.getButton('gpx:chooseAnotherFile').dispatchEvent('click');
   await app.capture('gpx-03-progress');
-  await pressButton('cancel');
+  await app.getButton('cancel').dispatchEvent('click');
 
   const tracks =
     formatWatchTrack(
@@ -53,8 +47,8 @@ test('importing GPX', async ({ app, page }) => {
   await page.getByRole('button', { name: /Over the ice/ }).click();
   await page.getByText(app.translate('gpx:eyebrow.draft')).waitFor();
   await app.capture('gpx-05-off-trail');
-  await pressButton('gpx:save');
-  await pressButton('expandSheet');
+  await app.getButton('gpx:save').dispatchEvent('click');
+  await app.getButton('expandSheet').dispatchEvent('click');
   await app.capture('gpx-06-saved');
 
   await app.navigate('/import-gpx');

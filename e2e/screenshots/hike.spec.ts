@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { findOffTrailPosition, getTestHike, HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 
 import type { AppDriver } from '../support/AppDriver';
@@ -7,10 +5,6 @@ import { test } from '../support/fixtures';
 
 const { destination, path } = getTestHike();
 const HIKER = { position: path[0], headingDeg: 60 };
-
-async function pressButton(app: AppDriver, page: Page, key: string): Promise<void> {
-  await page.getByRole('button', { name: app.translate(key), exact: true }).click();
-}
 
 /** The app reads the permission and the location switch when it returns to the foreground. */
 async function changeSystemSettings(
@@ -27,22 +21,22 @@ test('time to here', async ({ app, page }) => {
   await changeSystemSettings(app, { ...HIKER, permission: 'precise' });
   await app.openSheet({ type: 'poi', poiId: destination.id });
   await app.capture('hike-01-place');
-  await pressButton(app, page, 'pois:timeToHere');
-  await pressButton(app, page, 'hike:directions');
+  await app.getButton('pois:timeToHere').click();
+  await app.getButton('hike:directions').click();
   await app.capture('hike-02-directions');
   await app.setFake('battery', { levelPct: 15 });
   await page.clock.setSystemTime('2027-12-21T14:50:00+02:00');
   await changeSystemSettings(app, HIKER);
-  await pressButton(app, page, 'hike:directions');
+  await app.getButton('hike:directions').click();
   await app.capture('hike-03-sunset-and-battery');
   await app.setFake('battery', { levelPct: 82 });
   await app.setFake('location', { position: findOffTrailPosition(path[0]) });
-  await pressButton(app, page, 'hike:directions');
+  await app.getButton('hike:directions').click();
   await app.capture('hike-04-off-trail');
   await app.setFake('location', HIKER);
-  await pressButton(app, page, 'minimizeSheet');
+  await app.getButton('minimizeSheet').click();
   await app.capture('hike-05-banner');
-  await pressButton(app, page, 'hike:nearest.title');
+  await app.getButton('hike:nearest.title').click();
   await app.capture('hike-06-nearest');
   await app.setFake('location', { position: path[path.length - 1] });
   await app.openSheet({ type: 'destination' });
@@ -54,7 +48,7 @@ test('time to here', async ({ app, page }) => {
 test('location states', async ({ app, page }) => {
   await app.open({ hasPass: true });
   await changeSystemSettings(app, { permission: 'denied', position: null });
-  await pressButton(app, page, 'location:locate');
+  await app.getButton('location:locate').click();
   await app.capture('location-01-denied');
   await changeSystemSettings(app, { isServiceEnabled: false });
   await app.capture('location-02-services-off');
@@ -71,7 +65,7 @@ test('location states', async ({ app, page }) => {
   await app.capture('location-06-stale-and-critical-battery');
   await app.setFake('battery', { levelPct: 82 });
   await changeSystemSettings(app, { ...HIKER, permission: 'approximate' });
-  await pressButton(app, page, 'location:locate');
+  await app.getButton('location:locate').click();
   await app.capture('location-07-approximate');
 });
 
@@ -81,7 +75,7 @@ test('share position', async ({ app, page }) => {
   await app.setFake('location', HIKER);
   await page.evaluate(() => window.kaarna.buyPass());
   await app.capture('share-02-position');
-  await pressButton(app, page, 'sharing:share');
+  await app.getButton('sharing:share').click();
   await page
     .getByRole('button', { name: app.translate('sharing:history.clear') })
     .scrollIntoViewIfNeeded();

@@ -41,7 +41,7 @@ test('offline: area states', async ({ app, page }) => {
   await pressAreaButton('delete', 'vector');
   await app.capture('offline-area-delete');
 
-  await page.getByRole('button', { name: app.translate('back'), exact: true }).click();
+  await app.getButton('back').click();
   await app.waitForMap();
   await app.openSheet({ type: 'layers' });
   await app.capture('offline-layers-downloaded');

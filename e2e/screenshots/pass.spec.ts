@@ -47,7 +47,7 @@ test('pass: trial states', async ({ app, page }) => {
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await app.capture('pass-trial');
 
-  await page.getByRole('button', { name: app.translate('close'), exact: true }).click();
+  await app.getButton('close').click();
   await app.waitForMap();
   await skipMinutes(32);
   await app.capture('pass-trial-warning');

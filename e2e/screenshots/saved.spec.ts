@@ -8,22 +8,20 @@ const SAVED_RECORDS = Object.fromEntries(
 );
 
 test('saved records', async ({ app, page }) => {
-  const getButton = (key: string, values?: Record<string, string>) =>
-    page.getByRole('button', { name: app.translate(`saved:${key}`, values), exact: true });
   await seedStorage(page, SAVED_RECORDS);
   await app.open({ path: '/saved' });
   await app.capture('saved-list');
 
-  await getButton('optionsFor', { name: 'Eväspaikka' }).click();
+  await app.getButton('saved:optionsFor', { name: 'Eväspaikka' }).click();
   await app.capture('saved-options');
-  await getButton('rename').click();
+  await app.getButton('saved:rename').click();
   await page.getByRole('textbox').fill('');
-  await getButton('field.save').click();
+  await app.getButton('saved:field.save').click();
   await app.capture('saved-rename-error');
 
   await app.setFake('storage', { isWriteFailing: true });
   await page.getByRole('textbox').fill('Lunch rock above the lake, where we saw the woodpecker');
-  await getButton('field.save').click();
+  await app.getButton('saved:field.save').click();
   await app.capture('saved-write-failed');
   await app.setFake('storage', { isWriteFailing: false });
   await page
@@ -31,8 +29,8 @@ test('saved records', async ({ app, page }) => {
     .last()
     .click();
 
-  await getButton('optionsFor', { name: 'Haukankierros' }).click();
-  await getButton('delete').click();
+  await app.getButton('saved:optionsFor', { name: 'Haukankierros' }).click();
+  await app.getButton('saved:delete').click();
   await app.capture('saved-undo');
 
   await page.getByRole('button', { name: /^Lunch rock/ }).click();

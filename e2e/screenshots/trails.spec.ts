@@ -34,7 +34,7 @@ test('flyover', async ({ app, page }) => {
   await app.capture('flyover-offline');
 
   await app.setFake('network', { isOnline: true });
-  await page.getByRole('button', { name: app.translate('flyover:title'), exact: true }).click();
+  await app.getButton('flyover:title').click();
   await app.capture('flyover-choice');
 
   await page.getByRole('button', { name: /^Haukankierros/ }).click();

@@ -96,6 +96,11 @@ export class AppDriver {
     return i18n.t(key, { ...values, lng: this.language });
   }
 
+  /** Returns the button whose whole label is the text of `key` in the project's language. */
+  getButton(key: string, values?: Record<string, unknown>) {
+    return this.page.getByRole('button', { name: this.translate(key, values), exact: true });
+  }
+
   async capture(name: string) {
     // Playwright scrolls clipped views to reach a target, which a phone never does.
     await this.page.evaluate(() => {
