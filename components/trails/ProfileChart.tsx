@@ -15,9 +15,13 @@ interface ProfileChartProps {
   onScrub(index: number, x: number): void;
 }
 
-/** The chart draws up to six grid lines, and has room for four labels. */
-function getElevationLabelStepM([lowM, highM]: Profile['elevationDomain']): number {
-  if (highM - lowM <= 60) return 20;
+/** A lower chart has room for three elevation labels, and a higher one for four. */
+const MIN_FOUR_LABEL_HEIGHT = 110;
+
+/** The chart draws up to six grid lines, which is more than it has room to label. */
+function getElevationLabelStepM([lowM, highM]: Profile['elevationDomain'], height: number): number {
+  const maxIntervalCount = height < MIN_FOUR_LABEL_HEIGHT ? 2 : 3;
+  if (highM - lowM <= maxIntervalCount * 20) return 20;
   return highM - lowM <= 120 ? 40 : 50;
 }
 
@@ -38,7 +42,7 @@ export const ProfileChart = memo(function ProfileChart({
         ? formatter.formatMetres(index * tickStepM)
         : `${formatter.formatNumber((index * tickStepM) / 1000, tickStepM < 1000 ? 1 : 0)} km`,
     );
-    const labelStepM = getElevationLabelStepM(elevationDomain);
+    const labelStepM = getElevationLabelStepM(elevationDomain, height);
     return {
       data: samples,
       xKey: 'distanceM',
@@ -77,7 +81,7 @@ export const ProfileChart = memo(function ProfileChart({
         typography: { fontFamily: FONTS.medium, axisLabelSize: 10 },
       },
     };
-  }, [profile, colors, formatter]);
+  }, [profile, height, colors, formatter]);
 
   return (
     <LineChart
