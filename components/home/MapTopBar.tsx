@@ -66,7 +66,7 @@ function FullBar(): ReactElement {
 function HikeBar(): ReactElement {
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.hikeRow]}>
         <View style={styles.readout}>
           <LocationReadout />
         </View>
@@ -100,6 +100,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  // The readout grows when its text wraps, and must not stretch the battery chip.
+  hikeRow: { alignItems: 'flex-start' },
   warnings: { gap: SPACING.sm, pointerEvents: 'box-none' },
   // Cancels the bar's gap, which also applies to a child of zero height.
   emptyWarnings: { marginBottom: -SPACING.sm },
