@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { LOOP_STEPS, type LoopStep } from '@/lib/stores/loopWizardStore';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -14,6 +15,8 @@ export function StepHeading({ step }: { step: Exclude<LoopStep, 'results'> }): R
   const { t } = useTranslation('loops');
   const stepNumber = LOOP_STEPS.indexOf(step) + 1;
   const progress = t('step', { step: stepNumber, total: QUESTION_COUNT });
+  const question = t(`questions.${step}`);
+  useAnnouncement(question);
   return (
     <View style={styles.heading}>
       <ProgressBar fraction={stepNumber / QUESTION_COUNT} label={progress} />
@@ -21,8 +24,8 @@ export function StepHeading({ step }: { step: Exclude<LoopStep, 'results'> }): R
         <AppText aria-hidden variant="eyebrow" color="accentText">
           {progress}
         </AppText>
-        <AppText role="heading" aria-live="polite" variant="figure">
-          {t(`questions.${step}`)}
+        <AppText role="heading" variant="figure">
+          {question}
         </AppText>
       </View>
     </View>

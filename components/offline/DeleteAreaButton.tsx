@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { offlineAreaStore } from '@/lib/stores/offlineAreaStore';
 import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -20,6 +21,7 @@ export function DeleteAreaButton({ areaId, isDisabled }: DeleteAreaButtonProps):
   const [step, setStep] = useState<'idle' | 'confirming' | 'deleting'>('idle');
   const deleteArea = useAppStore(offlineAreaStore, (state) => state.deleteArea);
   const showToast = useAppStore(toastStore, (state) => state.showToast);
+  useAnnouncement(step === 'confirming' ? t('deleteQuestion') : null);
 
   async function confirmDeletion(): Promise<void> {
     setStep('deleting');
@@ -43,7 +45,7 @@ export function DeleteAreaButton({ areaId, isDisabled }: DeleteAreaButtonProps):
   }
   return (
     <>
-      <AppText variant="support" color="textSecondary" aria-live="polite">
+      <AppText variant="support" color="textSecondary">
         {t('deleteQuestion')}
       </AppText>
       <ButtonRow>

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { Note } from '@/components/ui/Note';
 import type { Tone } from '@/components/ui/tones';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { PurchaseNotice } from '@/lib/stores/purchaseStore';
 
 const APPEARANCES: Record<PurchaseNotice, { icon: IconName; tone: Tone }> = {
@@ -19,7 +19,7 @@ export function PurchaseNoticeNote({ notice }: { notice: PurchaseNotice }): Reac
   const { t } = useTranslation('pass');
   const title = t(`notices.${notice}.title`);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return <Note {...APPEARANCES[notice]} title={title} text={t(`notices.${notice}.text`)} />;
 }

@@ -7,6 +7,7 @@ import { useTheme } from '@/lib/theme/useTheme';
 
 import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -27,6 +28,7 @@ export function TextField({
   const { colors, mode } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const message = error || hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="bodyMedium">{label}</AppText>
@@ -45,7 +47,7 @@ export function TextField({
         {unit ? <AppText color="textMuted">{unit}</AppText> : null}
       </View>
       {message ? (
-        <AppText aria-live="polite" variant="caption" color={error ? 'errorText' : 'textMuted'}>
+        <AppText variant="caption" color={error ? 'errorText' : 'textMuted'}>
           {message}
         </AppText>
       ) : null}

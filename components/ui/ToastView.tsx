@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { toastStore, type Toast } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -8,13 +8,14 @@ import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/la
 import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const dismissToast = useAppStore(toastStore, (state) => state.dismissToast);
   const { id, message, action } = toast;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={styles.toast}>
