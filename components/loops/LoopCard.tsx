@@ -11,9 +11,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { StatRow } from '@/components/ui/StatRow';
 import { Touchable } from '@/components/ui/Touchable';
+import { selectSpacedPositions } from '@/lib/geo/selectSpacedPositions';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import type { DescribedLoop } from '@/lib/loops/describeLoops';
-import { selectSpacedPois } from '@/lib/loops/selectSpacedPois';
 import type { Poi } from '@/lib/park/types';
 import { getSurfaceBreakdown } from '@/lib/routing/getSurfaceBreakdown';
 import { SPACING } from '@/lib/theme/layout';
@@ -22,6 +22,8 @@ import { useTheme } from '@/lib/theme/useTheme';
 const MAX_LISTED_HIGHLIGHT_COUNT = 3;
 /** Less retracing than this is the way out of a car park, and not worth a line. */
 const MIN_LISTED_REPEATED_M = 300;
+/** On a thumbnail that frames a loop, one symbol is about this fraction of the loop's length. */
+const SYMBOL_SPACING_FRACTION = 0.06;
 
 interface LoopCardProps {
   loop: DescribedLoop;
@@ -39,7 +41,11 @@ export function LoopCard({ loop, startPoi, isBest, onPress }: LoopCardProps): Re
   const colour = trail?.colour ?? colors.accentFill;
   const lines = useMemo(() => [{ path: route.geometry, colour }], [route, colour]);
   const thumbnailPois = useMemo(
-    () => selectSpacedPois(route, startPoi ? [startPoi, ...highlights] : highlights),
+    () =>
+      selectSpacedPositions(
+        startPoi ? [startPoi, ...highlights] : highlights,
+        route.distanceM * SYMBOL_SPACING_FRACTION,
+      ),
     [route, startPoi, highlights],
   );
 

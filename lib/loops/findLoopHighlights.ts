@@ -1,18 +1,18 @@
-import type { ParkData, PoiCategory } from '@/lib/park/types';
+import { isTrailhead } from '@/lib/park/isTrailhead';
+import type { ParkData } from '@/lib/park/types';
 import { findPoisAlongPath, type PoiAlongPath } from '@/lib/routing/findPoisAlongPath';
 
 import type { Loop } from './types';
 
 /** A POI this close to the start along the loop is part of the trailhead. */
 const TRAILHEAD_DISTANCE_M = 150;
-const ACCESS_CATEGORIES: readonly PoiCategory[] = ['parking', 'transit'];
 
 /** Returns the POIs worth walking `loop` for: the requested one first, then by rank. */
 export function findLoopHighlights(park: ParkData, { route, featurePoi }: Loop): PoiAlongPath[] {
   function isHighlight({ poi, distanceFromStartM }: PoiAlongPath): boolean {
     if (poi === featurePoi) return true;
     const trailheadDistanceM = Math.min(distanceFromStartM, route.distanceM - distanceFromStartM);
-    return !ACCESS_CATEGORIES.includes(poi.category) && trailheadDistanceM > TRAILHEAD_DISTANCE_M;
+    return !isTrailhead(poi) && trailheadDistanceM > TRAILHEAD_DISTANCE_M;
   }
   return findPoisAlongPath(park, route.geometry)
     .filter(isHighlight)

@@ -1,7 +1,7 @@
 import type { LatLon } from '@/lib/geo/types';
 import type { Waypoint } from '@/lib/routing/types';
 
-/** Returns the waypoints of a saved measurement. An older record has only its `start` and `end`. */
+/** Returns the waypoints of a saved measurement. Without `waypoints`, they are its `start` and `end`. */
 export function getSavedWaypoints(measurement: {
   start: LatLon;
   end: LatLon;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Waypoint } from './types';
+import { latLonSchema } from '@/lib/geo/latLonSchema';
 
-const latLonSchema = z.object({ lat: z.number(), lon: z.number() });
+import type { Waypoint } from './types';
 
 /** The stored form of a waypoint. */
 export const waypointSchema: z.ZodType<Waypoint> = latLonSchema.extend({

@@ -3,12 +3,11 @@ import type { LatLon } from '@/lib/geo/types';
 import type { LocalizedText } from '@/lib/i18n/languages';
 import type { LocalizedPoi } from '@/lib/park/localizedTypes';
 import type { TrailPointType } from '@/lib/park/types';
+import { MAX_PASSING_DISTANCE_M } from '@/lib/routing/findPoisAlongPath';
 import { createPositionIndex } from '../geometry/createPositionIndex';
 import type { Lake } from './findLakes';
 import { mapLanguages } from './mapLanguages';
 
-/** A trail passes a POI whose access point is this close, which allows for a rest site's spur. */
-const MAX_POI_DISTANCE_M = 120;
 /** A trail passes a lake whose shore is this close. */
 const MAX_LAKE_DISTANCE_M = 80;
 /** A lake POI is anchored on its lake's shore, so within one shore step of a vertex. */
@@ -49,7 +48,7 @@ export function findPoiLandmarks(
   return pois.flatMap(({ id, name, category, accessPoint }): Landmark[] => {
     const distancesM = path.map((vertex) => getDistanceM(vertex, accessPoint));
     const minDistanceM = Math.min(...distancesM);
-    if (category === 'lake' || minDistanceM > MAX_POI_DISTANCE_M) return [];
+    if (category === 'lake' || minDistanceM > MAX_PASSING_DISTANCE_M) return [];
     return [{ vertexIndex: distancesM.indexOf(minDistanceM), type: 'poi', name, poiId: id }];
   });
 }

@@ -1,5 +1,4 @@
-import { METRES_PER_LAT_DEGREE } from '@/lib/geo/getBoundsAround';
-import { RADIANS_PER_DEGREE } from '@/lib/geo/getDistanceM';
+import { offsetPosition } from '@/dev/testing/simulateWalk';
 import { measurePath } from '@/lib/geo/measurePath';
 import type { Coordinate } from '@/lib/geo/types';
 import type { GraphEdge, ParkData, Trail } from '@/lib/park/types';
@@ -16,12 +15,7 @@ export interface TestEdge extends Partial<GraphEdge> {
 
 /** Returns the coordinate that lies `eastM` and `northM` from a fixed origin. */
 export function getCoordinate(...[eastM, northM, ele = 0]: Vertex): Coordinate {
-  const metresPerLonDegree = METRES_PER_LAT_DEGREE * Math.cos(ORIGIN.lat * RADIANS_PER_DEGREE);
-  return {
-    lat: ORIGIN.lat + northM / METRES_PER_LAT_DEGREE,
-    lon: ORIGIN.lon + eastM / metresPerLonDegree,
-    ele,
-  };
+  return offsetPosition({ ...ORIGIN, ele }, eastM, northM);
 }
 
 /** Builds a park whose edges join wherever their end vertices are equal. */
