@@ -34,7 +34,7 @@ test('a suggested loop opens in Measure with the distance of its card', async ({
   await expect(page.getByLabel(/^Distance:/)).toHaveAttribute('aria-label', expectedLabel!);
 });
 
-test('choosing a stop on the map uncovers the map', async ({ app, page }) => {
+test('choosing a waypoint on the map uncovers the map', async ({ app, page }) => {
   await app.open({ hasPass: true });
   await app.openSheet({ type: 'point', position: TRAIL_PATH[40] });
   await page.getByRole('button', { name: 'Set as start' }).click();

@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 
 test('suggest a loop', async ({ app, page }) => {
-  const press = (key: string): Promise<void> =>
+  const pressLastButton = (key: string): Promise<void> =>
     page
       .getByRole('button', { name: app.translate(key) })
       .last()
@@ -16,10 +16,10 @@ test('suggest a loop', async ({ app, page }) => {
     .first()
     .click();
   await app.capture('loops-time');
-  await press('loops:continue');
+  await pressLastButton('loops:continue');
   await page.getByRole('radio', { name: app.translate('loops:features.campfire') }).click();
   await app.capture('loops-feature');
-  await press('loops:findLoops');
+  await pressLastButton('loops:findLoops');
   const cards = page.getByRole('button', { name: app.translate('measure:surfaces.marked') });
   await cards.first().waitFor();
   await app.capture('loops-results');
@@ -30,9 +30,9 @@ test('suggest a loop', async ({ app, page }) => {
 
   await app.navigate('/suggest-loop?poiId=luukki-parking');
   await page.getByRole('radio', { name: /^1/ }).click();
-  await press('loops:continue');
+  await pressLastButton('loops:continue');
   await page.getByRole('radio', { name: app.translate('loops:features.view') }).click();
-  await press('loops:findLoops');
+  await pressLastButton('loops:findLoops');
   await page.getByText(app.translate('loops:noLoop.title')).waitFor();
   await app.capture('loops-none');
 });

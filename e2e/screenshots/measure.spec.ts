@@ -15,7 +15,7 @@ const OFF_TRAIL_POSITION = { lat: 60.2, lon: 24.3 };
 /** A footpath by the lake Levo-Antias that joins no other. */
 const DISCONNECTED_POSITION = { lat: 60.326448, lon: 24.546643 };
 
-async function pressButton(page: Page, name: string): Promise<void> {
+async function pressLastButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).last().click();
 }
 
@@ -23,7 +23,7 @@ async function pickPoi(app: AppDriver, page: Page, poiId: string, locale?: strin
   const language = LANGUAGES.find((code) => locale?.startsWith(code));
   const { name } = findPoi(loadParkData(language), poiId)!;
   await page.getByRole('searchbox', { name: app.translate('measure:picker.search') }).fill(name);
-  await pressButton(page, name);
+  await pressLastButton(page, name);
 }
 
 test('point sheet', async ({ app }) => {
@@ -35,28 +35,29 @@ test('point sheet', async ({ app }) => {
 });
 
 test('measure', async ({ app, page, locale }) => {
-  const press = (key: string): Promise<void> => pressButton(page, app.translate(key));
+  const pressButtonByKey = (key: string): Promise<void> =>
+    pressLastButton(page, app.translate(key));
   await app.open({ hasPass: true });
   await app.openSheet({ type: 'measure' });
   await app.capture('measure-empty');
 
-  await press('measure:chooseStart');
+  await pressButtonByKey('measure:chooseStart');
   await app.capture('measure-picker');
   await pickPoi(app, page, 'haukkalampi-parking', locale);
   await app.capture('measure-start-only');
-  await press('measure:chooseEnd');
+  await pressButtonByKey('measure:chooseEnd');
   await pickPoi(app, page, 'kattila-campfire', locale);
   await app.capture('measure-two-points');
-  await press('common:expandSheet');
+  await pressButtonByKey('common:expandSheet');
   await app.capture('measure-two-points-full');
 
-  await press('measure:addStop');
+  await pressButtonByKey('measure:addStop');
   await pickPoi(app, page, 'iso-holma-campfire', locale);
-  await press('measure:returnToStart');
-  await pressButton(page, app.translate('measure:stopLabel', { label: 'B', name: '' }));
+  await pressButtonByKey('measure:returnToStart');
+  await pressLastButton(page, app.translate('measure:stopLabel', { label: 'B', name: '' }));
   await app.capture('measure-stops');
 
-  await press('measure:save');
+  await pressButtonByKey('measure:save');
   await app.navigate('/saved');
   await page
     .getByRole('button', { name: app.translate('measure:loopName', { start: '' }) })
@@ -68,8 +69,8 @@ test('measure', async ({ app, page, locale }) => {
 test('measure messages', async ({ app, page }) => {
   await app.open({ hasPass: true });
   await app.openSheet({ type: 'point', position: TRAIL_POSITION });
-  await pressButton(page, app.translate('measure:point.setStart'));
+  await pressLastButton(page, app.translate('measure:point.setStart'));
   await app.openSheet({ type: 'point', position: DISCONNECTED_POSITION });
-  await pressButton(page, app.translate('measure:point.setEnd'));
+  await pressLastButton(page, app.translate('measure:point.setEnd'));
   await app.capture('measure-disconnected');
 });

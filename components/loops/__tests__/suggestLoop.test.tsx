@@ -7,16 +7,16 @@ const SEARCH_TIME_MS = 100;
 const FIGURE_LABEL = /^(Distance|Moving time|Up):/;
 const CARD_LABEL = /Marked trails/;
 
-async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
+async function pressFirstControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getAllByRole(role, { name })[0]);
   await advanceTime(SEARCH_TIME_MS);
 }
 
 async function answerQuestions(time: string, feature: string): Promise<void> {
-  await pressControl('radio', time);
-  await pressControl('button', 'Continue');
-  await pressControl('radio', feature);
-  await pressControl('button', 'Find loops');
+  await pressFirstControl('radio', time);
+  await pressFirstControl('button', 'Continue');
+  await pressFirstControl('radio', feature);
+  await pressFirstControl('button', 'Find loops');
 }
 
 function getFigureLabels(container: Pick<typeof screen, 'getAllByLabelText'> = screen): string[] {
@@ -25,9 +25,9 @@ function getFigureLabels(container: Pick<typeof screen, 'getAllByLabelText'> = s
 
 it('leads from the empty Measure sheet to three loops, the marked one first', async () => {
   await renderApp({ hasPass: true });
-  await pressControl('button', 'Measure');
-  await pressControl('button', /^Suggest a loop/);
-  await pressControl('button', /^Haukkalampi parking/);
+  await pressFirstControl('button', 'Measure');
+  await pressFirstControl('button', /^Suggest a loop/);
+  await pressFirstControl('button', /^Haukkalampi parking/);
   await answerQuestions('2 h', 'No preference');
 
   const cards = screen.getAllByRole('button', { name: CARD_LABEL });
@@ -46,11 +46,11 @@ it('keeps the figures and line of a card in Measure, and after saving and a rest
   expect(getFigureLabels()).toEqual(expectedFigures);
   const expectedLines = app.services.map.getFeatures('routes');
 
-  await pressControl('button', 'Save measurement');
+  await pressFirstControl('button', 'Save measurement');
   const restartedApp = await app.restart();
   const [{ id }] = await storedMeasurements.readAll(restartedApp.services);
   await restartedApp.openSheet({ type: 'savedMeasurement', savedMeasurementId: id });
-  await pressControl('button', 'Open in Measure');
+  await pressFirstControl('button', 'Open in Measure');
   expect(getFigureLabels()).toEqual(expectedFigures);
   expect(restartedApp.services.map.getFeatures('routes')).toEqual(expectedLines);
 });
@@ -64,9 +64,9 @@ it('says so when no loop fits', async () => {
 
 it('goes back one question and keeps its answer', async () => {
   await renderApp({ hasPass: true, url: '/suggest-loop?poiId=kattila-parking' });
-  await pressControl('radio', '4 h');
-  await pressControl('button', 'Continue');
-  await pressControl('button', 'Back');
+  await pressFirstControl('radio', '4 h');
+  await pressFirstControl('button', 'Continue');
+  await pressFirstControl('button', 'Back');
 
   expect(screen.getByRole('radio', { name: '4 h' })).toBeChecked();
 });
@@ -79,7 +79,7 @@ it('asks for the start when poiId is unknown', async () => {
 
 it('opens Pass from the locked screen', async () => {
   const app = await renderApp({ url: '/suggest-loop' });
-  await pressControl('button', 'Unlock with pass');
+  await pressFirstControl('button', 'Unlock with pass');
 
   expect(app.getPathname()).toBe('/pass');
 });

@@ -18,14 +18,14 @@ import {
   DISCONNECTED_POSITION,
   END,
   getFigureLabels,
-  getStopLabels,
+  getWaypointLabels,
   LEAN_TO,
   openMeasure,
   park,
   PARKING,
   pickFromList,
-  planThreeStops,
-  pressButton,
+  planThreeWaypoints,
+  pressLastButton,
   pressMap,
   START,
   STRETCH,
@@ -57,9 +57,9 @@ describe('Point sheet', () => {
   it('sets the end of a measurement that has no start yet', async () => {
     const app = await renderApp({ hasPass: true });
     await app.openSheet({ type: 'point', position: END });
-    await pressButton('Set as end');
+    await pressLastButton('Set as end');
 
-    expect(getStopLabels()).toEqual(['Stop A: Choose the start', 'Stop B: Haukankierros']);
+    expect(getWaypointLabels()).toEqual(['Stop A: Choose the start', 'Stop B: Haukankierros']);
   });
 });
 
@@ -111,7 +111,7 @@ describe('two-point Measure', () => {
     const app = await openMeasure();
     await pressMap(app, START);
     await pressMap(app, END);
-    await pressButton('Swap start and end');
+    await pressLastButton('Swap start and end');
 
     expect(
       screen.getByLabelText(`Down: ${Math.round(measurePath(STRETCH).ascentM)} m`),
@@ -136,8 +136,8 @@ describe('two-point Measure', () => {
     await pressMap(app, START);
     await pressMap(app, END);
     await pressMap(app, HELSINKI_CENTRE);
-    await pressButton('Swap start and end');
-    await pressButton('Undo last change');
+    await pressLastButton('Swap start and end');
+    await pressLastButton('Undo last change');
 
     expect(screen.queryByText('Pick a point on a trail')).not.toBeOnTheScreen();
   });
@@ -147,35 +147,35 @@ describe('two-point Measure', () => {
     await pressMap(app, START);
     await pressMap(app, END);
     const expected = getFigureLabels();
-    await pressButton('Clear');
+    await pressLastButton('Clear');
     expect(app.services.map.getFeatures('routes')).toHaveLength(0);
 
-    await pressButton('Undo last change');
+    await pressLastButton('Undo last change');
     expect(getFigureLabels()).toEqual(expected);
   });
 });
 
-describe('stop picker', () => {
+describe('waypoint picker', () => {
   it('completes a measurement from lists, without a map gesture', async () => {
     const services = createFakeServices();
     const savedPlace = createSavedPlace(0, { ...END, name: 'Blueberry slope' });
     await storedPlaces.put(services, savedPlace.id, savedPlace);
     await openMeasure(services);
 
-    await pressButton(/Choose the start/);
+    await pressLastButton(/Choose the start/);
     await pickFromList(PARKING.name);
-    await pressButton(/Choose the end/);
+    await pressLastButton(/Choose the end/);
     await pickFromList(savedPlace.name);
 
-    expect(getStopLabels()).toEqual([`Stop A: ${PARKING.name}`, 'Stop B: Blueberry slope']);
+    expect(getWaypointLabels()).toEqual([`Stop A: ${PARKING.name}`, 'Stop B: Blueberry slope']);
     expect(screen.getByLabelText(/^Distance:/)).toBeOnTheScreen();
   });
 
-  it('lowers a fully raised sheet when the stop is to be chosen on the map', async () => {
+  it('lowers a fully raised sheet when the waypoint is to be chosen on the map', async () => {
     await openMeasure();
-    await pressButton(i18n.t('common:expandSheet'));
-    await pressButton(/Choose the start/);
-    await pressButton('Choose on the map');
+    await pressLastButton(i18n.t('common:expandSheet'));
+    await pressLastButton(/Choose the start/);
+    await pressLastButton('Choose on the map');
 
     expect(screen.getByRole('button', { name: i18n.t('common:expandSheet') })).toBeOnTheScreen();
   });
@@ -184,59 +184,59 @@ describe('stop picker', () => {
     const services = createFakeServices();
     services.location.controls.setState({ permission: 'precise', position: END });
     const app = await openMeasure(services);
-    await pressButton(/Choose the start/);
-    await pressButton('My position');
+    await pressLastButton(/Choose the start/);
+    await pressLastButton('My position');
 
     expect(app.getPathname()).toBe('/');
-    expect(getStopLabels()[0]).toBe('Stop A: Haukankierros');
+    expect(getWaypointLabels()[0]).toBe('Stop A: Haukankierros');
   });
 
   it('stays open when the hiker is far from the park', async () => {
     const services = createFakeServices();
     services.location.controls.setState({ permission: 'precise', position: HELSINKI_CENTRE });
     const app = await openMeasure(services);
-    await pressButton(/Choose the start/);
-    await pressButton('My position');
+    await pressLastButton(/Choose the start/);
+    await pressLastButton('My position');
 
-    expect(app.getPathname()).toBe('/pick-stop');
+    expect(app.getPathname()).toBe('/pick-waypoint');
   });
 });
 
-describe('stops', () => {
-  it('moves a stop earlier', async () => {
-    await planThreeStops();
-    await pressButton(/^Stop C/);
-    await pressButton('Move C earlier');
+describe('waypoints', () => {
+  it('moves a waypoint earlier', async () => {
+    await planThreeWaypoints();
+    await pressLastButton(/^Stop C/);
+    await pressLastButton('Move C earlier');
 
-    expect(getStopLabels()).toEqual([
+    expect(getWaypointLabels()).toEqual([
       `Stop A: ${PARKING.name}`,
       `Stop B: ${LEAN_TO.name}`,
       `Stop C: ${CAMPFIRE.name}`,
     ]);
   });
 
-  it('removes a stop', async () => {
-    await planThreeStops();
-    await pressButton(/^Stop B/);
-    await pressButton('Remove B');
+  it('removes a waypoint', async () => {
+    await planThreeWaypoints();
+    await pressLastButton(/^Stop B/);
+    await pressLastButton('Remove B');
 
-    expect(getStopLabels()).toEqual([`Stop A: ${PARKING.name}`, `Stop B: ${LEAN_TO.name}`]);
+    expect(getWaypointLabels()).toEqual([`Stop A: ${PARKING.name}`, `Stop B: ${LEAN_TO.name}`]);
   });
 
   it('returns to the start, with figures for the new leg', async () => {
-    await planThreeStops();
-    await pressButton('Return to start');
+    await planThreeWaypoints();
+    await pressLastButton('Return to start');
 
     expect(
       screen.getByLabelText(new RegExp(`^Stop D: ${PARKING.name}, [\\d.]+ km · .+ · \\d+ m up$`)),
     ).toBeOnTheScreen();
   });
 
-  it('refuses a 21st stop', async () => {
-    const app = await planThreeStops();
+  it('refuses a 21st waypoint', async () => {
+    const app = await planThreeWaypoints();
     for (const position of TRAIL_PATH.slice(0, 18)) await pressMap(app, position);
 
-    expect(getStopLabels()).toHaveLength(20);
+    expect(getWaypointLabels()).toHaveLength(20);
     expect(screen.getAllByText('A walk can have up to 20 stops.')).not.toHaveLength(0);
   });
 });

@@ -1,13 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { applyChange } from '@/dev/testing/appActions';
+import { advanceTime, type App, renderApp } from '@/dev/testing/renderApp';
 import type { LatLon } from '@/lib/geo/types';
 import { findPoi } from '@/lib/park/findPoi';
 import { findTrail } from '@/lib/park/findTrail';
 import { loadParkData } from '@/lib/park/loadParkData';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 export const park = loadParkData();
 export const TRAIL_PATH = findTrail(park, 'haukankierros')!.geometry;
@@ -20,28 +19,27 @@ export const LEAN_TO = findPoi(park, 'takala-lean-to')!;
 /** A footpath by the lake Levo-Antias that joins no other. */
 export const DISCONNECTED_POSITION = { lat: 60.326448, lon: 24.546643 };
 
-export async function pressButton(name: string | RegExp): Promise<void> {
+export async function pressLastButton(name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
   await advanceTime();
 }
 
-export async function pressMap({ services }: App, position: LatLon, poiId?: string): Promise<void> {
-  act(() => services.map.press(position, { poiId }));
-  await advanceTime();
+export function pressMap({ services }: App, position: LatLon, poiId?: string): Promise<void> {
+  return applyChange(() => services.map.press(position, { poiId }));
 }
 
 export async function openMeasure(services = createFakeServices()): Promise<App> {
   const app = await renderApp({ services, hasPass: true, isOnline: false });
-  await pressButton('Measure');
+  await pressLastButton('Measure');
   return app;
 }
 
 export async function pickFromList(name: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Search places'), name);
-  await pressButton(new RegExp(`^${name}`));
+  await pressLastButton(new RegExp(`^${name}`));
 }
 
-export function getStopLabels(): string[] {
+export function getWaypointLabels(): string[] {
   return screen
     .getAllByLabelText(/^Stop [A-T]:/)
     .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(', ')[0]);
@@ -53,11 +51,11 @@ export function getFigureLabels(): string[] {
     .map(({ props }) => props['aria-label']);
 }
 
-export async function planThreeStops(): Promise<App> {
+export async function planThreeWaypoints(): Promise<App> {
   const app = await openMeasure();
   await pressMap(app, PARKING, PARKING.id);
   await pressMap(app, CAMPFIRE, CAMPFIRE.id);
-  await pressButton('Add stop');
+  await pressLastButton('Add stop');
   await pickFromList(LEAN_TO.name);
   return app;
 }

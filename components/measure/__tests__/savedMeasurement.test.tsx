@@ -6,9 +6,9 @@ import { storedMeasurements } from '@/lib/saved/savedRecords';
 import {
   END,
   getFigureLabels,
-  getStopLabels,
-  planThreeStops,
-  pressButton,
+  getWaypointLabels,
+  planThreeWaypoints,
+  pressLastButton,
   START,
 } from './measureTestHelpers';
 
@@ -19,17 +19,17 @@ const FIXTURE_FIGURE_LABELS = [
   'Down: 65\u00a0m',
 ];
 
-it('has the same stops and figures after a restart', async () => {
-  const app = await planThreeStops();
-  const expected = { stops: getStopLabels(), figures: getFigureLabels() };
-  await pressButton('Save measurement');
+it('has the same waypoints and figures after a restart', async () => {
+  const app = await planThreeWaypoints();
+  const expected = { waypoints: getWaypointLabels(), figures: getFigureLabels() };
+  await pressLastButton('Save measurement');
 
   const restartedApp = await app.restart();
   const [{ id }] = await storedMeasurements.readAll(restartedApp.services);
   await restartedApp.openSheet({ type: 'savedMeasurement', savedMeasurementId: id });
   expect(getFigureLabels()).toEqual(expected.figures);
-  await pressButton('Open in Measure');
-  expect({ stops: getStopLabels(), figures: getFigureLabels() }).toEqual(expected);
+  await pressLastButton('Open in Measure');
+  expect({ waypoints: getWaypointLabels(), figures: getFigureLabels() }).toEqual(expected);
 });
 
 it('opens unchanged when the record has only a start and an end', async () => {
@@ -46,8 +46,8 @@ it('opens unchanged when the record has only a start and an end', async () => {
 
   expect(getFigureLabels()).toEqual(FIXTURE_FIGURE_LABELS);
   expect(app.services.map.getFeatures('routes')).toHaveLength(1);
-  await pressButton('Open in Measure');
-  expect(getStopLabels()).toEqual(['Stop A: Haukankierros', 'Stop B: Haukankierros']);
+  await pressLastButton('Open in Measure');
+  expect(getWaypointLabels()).toEqual(['Stop A: Haukankierros', 'Stop B: Haukankierros']);
 });
 
 it('shows its saved figures without the pass', async () => {

@@ -14,7 +14,7 @@ const COORDINATES = /\d\d\.\d{5}, \d\d\.\d{5}/;
 const PASS_URLS = [
   '/suggest-loop',
   '/suggest-loop?poiId=haukkalampi-parking',
-  '/pick-stop?index=0',
+  '/pick-waypoint?index=0',
   '/share-position',
   '/import-gpx',
   '/offline-area',
