@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
@@ -9,12 +9,9 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 import { ApproachList } from './ApproachList';
 
 /** The way to a trail's start, for its sheet. */
-export function TrailAccess({ trail }: { trail: Trail }): ReactElement | null {
+export function TrailAccess({ trail }: { trail: Trail }): ReactElement {
   const { t } = useTranslation('gettingThere');
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
-  // This section is below the fold and needs the router, so it renders after the sheet's first frame.
-  const isReady = useDeferredValue(true, false);
-  if (!isReady) return null;
   return (
     <Section title={t('toTheStart')}>
       <ApproachList
