@@ -12,6 +12,8 @@ import type { LoopCandidate } from './types';
 const RETRACING_COST_FACTOR = 4;
 /** Reaches the far end of a loop that is mostly on unmarked paths or partly retraced. */
 const MAX_COST_PER_LEVEL_METRE = 1.75;
+/** Bounds the time of a request. Where paths are this dense, nearer nodes close enough loops. */
+const MAX_NODE_COUNT = 800;
 /** Tracing a loop takes time in proportion to its edges, so only the most promising are traced. */
 const MAX_TRACED_LOOP_COUNT = 6;
 /** Penalties that agree this closely differ only by floating-point error. */
@@ -33,8 +35,14 @@ export function completeLoops(context: LoopContext, outboundPath: EdgeSpan[]): L
 
   const { edgeIndex, endOffsetM: offsetM } = outboundPath[outboundPath.length - 1];
   const maxCost = context.levelDistanceM * MAX_COST_PER_LEVEL_METRE;
-  const onward = growSearchTree(context, edgeCosts, { edgeIndex, offsetM }, maxCost);
-  const inbound = growSearchTree(context, edgeCosts, start, maxCost);
+  const onward = growSearchTree(
+    context,
+    edgeCosts,
+    { edgeIndex, offsetM },
+    maxCost,
+    MAX_NODE_COUNT,
+  );
+  const inbound = growSearchTree(context, edgeCosts, start, maxCost, MAX_NODE_COUNT);
   const outbound = sumSpanTotals(edgeTotals, outboundPath);
 
   const meetings: { node: number; penalty: number }[] = [];

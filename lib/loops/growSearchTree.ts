@@ -10,15 +10,19 @@ export interface SearchTree {
   nodeTotals: TotalsTable;
 }
 
-/** Finds the lowest-cost path from `source` to every node within `maxCost`, with its totals. */
+/**
+ * Finds the lowest-cost path from `source` to the nearest `maxNodeCount` nodes within `maxCost`,
+ * with its totals.
+ */
 export function growSearchTree(
   { engine: { network }, edgeTotals }: LoopContext,
   edgeCosts: Float64Array,
   source: EdgePosition,
   maxCost: number,
+  maxNodeCount = Infinity,
 ): SearchTree {
   const search = new DijkstraSearch(network, edgeCosts, source);
-  search.settleNodes(maxCost);
+  search.settleNodes(maxCost, maxNodeCount);
 
   const { edgeFromNodes, edgeToNodes, nodeCoordinates } = network;
   const { parentEdges, settledNodes } = search;

@@ -43,8 +43,11 @@ export class DijkstraSearch {
     }
   }
 
-  /** Settles the nodes that cost at most `maxCost`, but stops after `stopNodeA` or `stopNodeB`. */
-  settleNodes(maxCost: number, stopNodeA = -1, stopNodeB = -1): void {
+  /**
+   * Settles the nodes that cost at most `maxCost`. Stops early once `maxNodeCount` nodes are
+   * settled, or after `stopNodeA` or `stopNodeB`.
+   */
+  settleNodes(maxCost: number, maxNodeCount = Infinity, stopNodeA = -1, stopNodeB = -1): void {
     const { firstArcs, arcEdges, arcTargetNodes } = this.network;
     const { edgeCosts, nodeCosts, parentEdges, settledNodes, isSettled, queue, getCostBound } =
       this;
@@ -66,7 +69,7 @@ export class DijkstraSearch {
             queue.push(neighbour, neighbourCost + (getCostBound?.(neighbour) ?? 0));
         }
       }
-      if (node === stopNodeA || node === stopNodeB) return;
+      if (node === stopNodeA || node === stopNodeB || settledNodes.length >= maxNodeCount) return;
     }
   }
 
@@ -75,7 +78,7 @@ export class DijkstraSearch {
     const [fromNode, toNode] = this.getEdgeNodes(target);
     let { cost } = this.getBestApproach(target);
     while (this.queue.length > 0 && this.queue.peekValue()! <= Math.min(cost, maxCost)) {
-      this.settleNodes(Math.min(cost, maxCost), fromNode, toNode);
+      this.settleNodes(Math.min(cost, maxCost), Infinity, fromNode, toNode);
       cost = this.getBestApproach(target).cost;
     }
     return cost <= maxCost ? cost : Infinity;
