@@ -38,7 +38,7 @@ export default defineConfig({
     ...SCREENSHOT_VARIANTS.map(({ name, ...use }) => ({
       name,
       testDir: 'e2e/screenshots',
-      use: { ...use, deviceScaleFactor: 1.5 },
+      use,
     })),
   ],
   webServer: {
