@@ -13,6 +13,8 @@ interface BundledModule {
 }
 
 const MAX_BYTECODE_BYTES = 8_000_000;
+/** Three weights of Inter, two of Barlow Condensed, and two icon fonts. */
+const EXPECTED_FONT_COUNT = 7;
 const TOOLING_PATH =
   /^\/?(dev|e2e|bench|park-data)\/|__tests__|node_modules\/(maplibre-gl|react-native-web)\//;
 const NETWORK_CALL = /\b(fetch\(|XMLHttpRequest|WebSocket\()/;
@@ -54,6 +56,13 @@ function checkNetworkUse(platform: string, modules: BundledModule[]): void {
   );
 }
 
+function checkFonts(platform: string): void {
+  const metadata = JSON.parse(readFileSync(path.join(exportDirectory, 'metadata.json'), 'utf8'));
+  const assets: { ext: string }[] = metadata.fileMetadata[platform].assets;
+  const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
+  assert.equal(fontCount, EXPECTED_FONT_COUNT, `The ${platform} bundle has ${fontCount} fonts.`);
+}
+
 function checkBundle(platform: string): void {
   const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
   const [bytecodeName] = readdirSync(bundleDirectory).filter((name) => name.endsWith('.hbc'));
@@ -76,6 +85,7 @@ function checkBundle(platform: string): void {
   );
 
   checkNetworkUse(platform, modules);
+  checkFonts(platform);
 
   const { size } = statSync(bytecodePath);
   assert.ok(
