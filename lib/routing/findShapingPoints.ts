@@ -2,7 +2,7 @@ import { getCumulativeDistancesM } from '@/lib/geo/linearReferencing';
 import type { LatLon } from '@/lib/geo/types';
 
 import { DijkstraSearch } from './DijkstraSearch';
-import type { RoutingEngine } from './types';
+import type { NetworkPoint, RoutingEngine } from './types';
 
 /** Two routes between the same points whose lengths agree this closely are the same route. */
 const LENGTH_TOLERANCE_M = 1e-4;
@@ -16,10 +16,14 @@ export function findShapingPoints(
   path: readonly LatLon[],
 ): LatLon[] {
   const distancesM = getCumulativeDistancesM(path);
+  // A vertex ends several of the bisection's ranges, and is snapped once.
+  const pointsByIndex: Partial<Record<number, NetworkPoint>> = {};
+  const snapVertex = (index: number): NetworkPoint =>
+    (pointsByIndex[index] ??= snapToNetwork(path[index])!);
 
   function isShortestRoute(startIndex: number, endIndex: number): boolean {
-    const start = snapToNetwork(path[startIndex])!;
-    const end = snapToNetwork(path[endIndex])!;
+    const start = snapVertex(startIndex);
+    const end = snapVertex(endIndex);
     const search = new DijkstraSearch(network, network.edgeLengthsM, start, end.coordinate);
     const lengthM = distancesM[endIndex] - distancesM[startIndex];
     return search.findCost(end) > lengthM - LENGTH_TOLERANCE_M;
