@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import type { Poi } from '@/lib/park/types';
+import { SPACING } from '@/lib/theme/layout';
 
 import { useDirections } from './useDirections';
 
@@ -22,4 +23,7 @@ export function DriveButton({ parking }: { parking: Poi }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 68, maxWidth: '40%' } });
+// Narrow enough that a long Finnish name beside it does not break inside a word.
+const styles = StyleSheet.create({
+  button: { minWidth: 68, maxWidth: '30%', paddingHorizontal: SPACING.xs },
+});
