@@ -22,7 +22,7 @@ interface RecordEditorOptions<Value> {
 export interface RecordEditor<Value> {
   collectionKey: string;
   /** Reads the collection once. The edits below wait for it. */
-  hydrate(): Promise<void>;
+  hydrateRecords(): Promise<void>;
   /** Reads the collection again after a failed read, and adds the records that were missing. */
   reloadRecords(): Promise<void>;
   /** Resolves to the record under its unique name, or to an existing duplicate. */
@@ -85,24 +85,24 @@ export function createRecordEditor<Value extends { name?: string }>({
     }
   }
 
-  function hydrate(): Promise<void> {
+  function hydrateRecords(): Promise<void> {
     return (hydration ??= reloadRecords());
   }
 
   return {
     collectionKey: collection.key,
-    hydrate,
+    hydrateRecords,
     reloadRecords,
 
     async addRecord(record) {
-      await hydrate();
+      await hydrateRecords();
       const isMatch = (other: Value): boolean => isDuplicate(other, record);
       const deletedRecords = [...pendingDeletions.values()].map((deletion) => deletion.record);
       return getRecords().find(isMatch) ?? putRecord(deletedRecords.find(isMatch) ?? record);
     },
 
     async renameRecord(id, name) {
-      await hydrate();
+      await hydrateRecords();
       const record = findRecord(id);
       if (record && !findNameProblem(name)) putRecord({ ...record, name });
     },

@@ -30,13 +30,13 @@ export const importedTrackStore = defineStore<ImportedTrackState>((set, get, ser
     setRecords: (tracks) => set({ tracks }),
   }),
 
-  hydrate: () => get().trackEditor.hydrate(),
+  hydrate: () => get().trackEditor.hydrateRecords(),
   setDraft: (draft) => set({ draft }),
 
   async saveDraft() {
     const { draft, trackEditor } = get();
     if (!draft) return true;
-    await trackEditor.hydrate();
+    await trackEditor.hydrateRecords();
     const characterCount = getStoredCharacterCount([...get().tracks, draft]);
     if (characterCount > MAX_STORED_CHARACTER_COUNT) return false;
     await trackEditor.addRecord(draft);

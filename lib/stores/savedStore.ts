@@ -64,7 +64,11 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
 
   async hydrate() {
     const { placeEditor, measurementEditor, trailEditor } = get();
-    await Promise.all([placeEditor.hydrate(), measurementEditor.hydrate(), trailEditor.hydrate()]);
+    await Promise.all([
+      placeEditor.hydrateRecords(),
+      measurementEditor.hydrateRecords(),
+      trailEditor.hydrateRecords(),
+    ]);
     set({ isHydrated: true });
   },
 }));
