@@ -1,24 +1,16 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import type { Coordinate } from '@/lib/geo/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { mapStore } from '@/lib/stores/mapStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
-import { RADIUS, SPACING } from '@/lib/theme/layout';
-import { sampleProfile, type Profile } from '@/lib/trails/sampleProfile';
+import { findSample, findSampleAtX, getSamplePoint, type PlotRect } from '@/lib/trails/profilePlot';
+import { sampleProfile, type ProfileSample } from '@/lib/trails/sampleProfile';
 
 import { ProfileChart } from './ProfileChart';
+import { ProfileCursor } from './ProfileCursor';
 
 interface ElevationProfileProps {
   /** Memoise it. */
@@ -26,12 +18,6 @@ interface ElevationProfileProps {
   height?: number;
   /** Marks the hiker's distance from the start, and turns scrubbing off. */
   progressM?: number;
-}
-
-interface Selection {
-  profile: Profile;
-  index: number;
-  x: number;
 }
 
 const DEFAULT_HEIGHT = 124;
@@ -46,7 +32,6 @@ export function ElevationProfile({
   progressM,
 }: ElevationProfileProps): ReactElement {
   const { t } = useTranslation('trails');
-  const styles = useStyles();
   const { formatDistance, formatMetres } = useFormatter();
   const setCursor = useAppStore(mapStore, (state) => state.setCursor);
   const [latestWidth, setWidth] = useState(0);
@@ -54,21 +39,25 @@ export function ElevationProfile({
   const width = useDeferredValue(latestWidth);
   const path = useDeferredValue(latestPath);
   const profile = useMemo(() => sampleProfile(path), [path]);
-  const [lastSelection, setLastSelection] = useState<Selection | null>(null);
+  const [plot, setPlot] = useState<PlotRect | null>(null);
+  const [lastTouchedSample, setLastTouchedSample] = useState<ProfileSample | null>(null);
 
-  const hasProgress = progressM !== undefined;
-  const selection = lastSelection?.profile === profile && !hasProgress ? lastSelection : null;
-  const sample = selection && profile.samples[selection.index];
-  const handleScrub = useCallback(
-    (index: number, x: number) => setLastSelection({ profile, index, x }),
-    [profile],
-  );
+  const isScrubbable = progressM === undefined;
+  // A sample of an earlier path is no longer on the chart.
+  const touchedSample = isScrubbable
+    ? profile.samples.find((sample) => sample === lastTouchedSample)
+    : undefined;
+  const cursorSample = isScrubbable ? touchedSample : findSample(profile, progressM);
 
   useEffect(() => {
-    if (!sample) return;
-    setCursor(sample);
+    if (!touchedSample) return;
+    setCursor(touchedSample);
     return () => setCursor(null);
-  }, [sample, setCursor]);
+  }, [touchedSample, setCursor]);
+
+  function handleTouch({ nativeEvent }: GestureResponderEvent): void {
+    if (plot) setLastTouchedSample(findSampleAtX(profile, plot, nativeEvent.locationX));
+  }
 
   const summary = t('profileSummary', {
     length: formatDistance(profile.lengthM),
@@ -77,55 +66,40 @@ export function ElevationProfile({
     lowest: formatMetres(profile.lowestM),
     highest: formatMetres(profile.highestM),
   });
-  const progressIndex = hasProgress
-    ? Math.min(Math.round(progressM / profile.sampleStepM), profile.samples.length - 1)
-    : undefined;
   return (
     <View
       accessible
       role="img"
       aria-label={summary}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => isScrubbable}
+      onResponderGrant={handleTouch}
+      onResponderMove={handleTouch}
+      onResponderTerminationRequest={() => false}
       style={[styles.container, { height }]}
     >
-      {width > 0 && (
-        <View aria-hidden>
-          <ProfileChart
-            profile={profile}
-            width={width}
-            height={height}
-            selectedIndex={progressIndex ?? selection?.index}
-            onScrub={handleScrub}
+      <View aria-hidden style={styles.chart}>
+        {width > 0 && (
+          <ProfileChart profile={profile} width={width} height={height} onPlotLayout={setPlot} />
+        )}
+        {plot && cursorSample && (
+          <ProfileCursor
+            point={getSamplePoint(profile, plot, cursorSample)}
+            plot={plot}
+            chartWidth={width}
+            label={
+              touchedSample &&
+              `${formatDistance(touchedSample.distanceM)} · ${formatMetres(touchedSample.ele)}`
+            }
           />
-        </View>
-      )}
-      {selection && sample && (
-        <View
-          style={[
-            styles.tooltip,
-            selection.x < width / 2
-              ? { left: selection.x + SPACING.sm }
-              : { right: width - selection.x + SPACING.sm },
-          ]}
-        >
-          <AppText variant="captionStrong" color="textInverse" maxFontSizeMultiplier={1.2}>
-            {`${formatDistance(sample.distanceM)} · ${formatMetres(sample.ele)}`}
-          </AppText>
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { marginHorizontal: -HORIZONTAL_BLEED, marginVertical: -VERTICAL_BLEED },
-  tooltip: {
-    position: 'absolute',
-    top: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 3,
-    borderRadius: RADIUS.sm,
-    backgroundColor: colors.surfaceInverse,
-    pointerEvents: 'none',
-  },
-}));
+  // Otherwise `locationX` would be relative to whichever part of the chart is under the finger.
+  chart: { pointerEvents: 'none' },
+});

@@ -1,18 +1,17 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { LineChart, type LineChartProps } from 'react-native-chart-kit/v2';
 
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { FONTS } from '@/lib/theme/typography';
 import { useTheme } from '@/lib/theme/useTheme';
+import type { PlotRect } from '@/lib/trails/profilePlot';
 import type { Profile, ProfileSample } from '@/lib/trails/sampleProfile';
 
 interface ProfileChartProps {
   profile: Profile;
   width: number;
   height: number;
-  selectedIndex: number | undefined;
-  /** `x` is the sample's horizontal position in the chart. */
-  onScrub(index: number, x: number): void;
+  onPlotLayout(plot: PlotRect): void;
 }
 
 /** A lower chart has room for three elevation labels, and a higher one for four. */
@@ -29,8 +28,7 @@ export const ProfileChart = memo(function ProfileChart({
   profile,
   width,
   height,
-  selectedIndex,
-  onScrub,
+  onPlotLayout,
 }: ProfileChartProps): ReactElement {
   const { colors } = useTheme();
   const formatter = useFormatter();
@@ -69,8 +67,6 @@ export const ProfileChart = memo(function ProfileChart({
       showHorizontalGridLines: true,
       legend: false,
       tooltip: false,
-      crosshair: { color: colors.textPrimary, strokeWidth: 1, opacity: 1 },
-      activeDot: { radius: 5, fill: colors.textPrimary, stroke: colors.surface, strokeWidth: 2 },
       theme: {
         background: 'transparent',
         plotBackground: 'transparent',
@@ -83,17 +79,12 @@ export const ProfileChart = memo(function ProfileChart({
     };
   }, [profile, height, colors, formatter]);
 
+  // The layout report is the chart's only public account of where it placed the plot.
+  const handleLayoutReport = useCallback<
+    NonNullable<LineChartProps<ProfileSample>['onLayoutDebug']>
+  >(({ rects }) => onPlotLayout(rects.find(({ kind }) => kind === 'plot')!), [onPlotLayout]);
+
   return (
-    <LineChart
-      {...chartOptions}
-      width={width}
-      height={height}
-      selectedIndex={selectedIndex}
-      interaction={{
-        mode: 'scrub',
-        deselectOnOutsidePress: false,
-        onSelect: ({ index, position }) => onScrub(index, position.x),
-      }}
-    />
+    <LineChart {...chartOptions} width={width} height={height} onLayoutDebug={handleLayoutReport} />
   );
 });
