@@ -6,6 +6,7 @@ import { buildNetwork, type Network } from './network/buildNetwork';
 import { encodeGraph } from './output/encodeGraph';
 import { storedParkSchema } from './output/storedParkSchema';
 import { buildPois } from './pois/buildPois';
+import { canStartTrailAt } from './pois/canStartTrailAt';
 import { locatePois } from './pois/locatePois';
 import type { Sources } from './sources/readSources';
 import { buildTrails } from './trails/buildTrails';
@@ -35,7 +36,8 @@ export async function buildPark(sources: Sources): Promise<BuiltPark> {
     findZoneName,
   });
   const mainEdges = network.edges.filter(({ isInMainComponent }) => isInMainComponent);
-  const pois = await buildPois({ sources, graph: decodeGraph(encodeGraph(mainEdges), []) });
+  const mainGraph = decodeGraph(encodeGraph(mainEdges), []);
+  const pois = await buildPois({ sources, graph: mainGraph });
 
   for (const { curation, geometry } of network.trails) {
     assertOutsideZones({ ...curation, positions: geometry }, findZoneName);
@@ -55,15 +57,20 @@ export async function buildPark(sources: Sources): Promise<BuiltPark> {
     ...trails[index].points,
     ...findPoiLandmarks(geometry, pois),
   ]);
-  const findTrailIds = (poiId: string): string[] =>
+  const findTrailIds = (poi: (typeof pois)[number]): string[] =>
     trails
-      .filter((_trail, index) => landmarksByTrailIndex[index].some((item) => item.poiId === poiId))
+      .filter(
+        ({ isLoop }, index) =>
+          landmarksByTrailIndex[index].some(({ poiId }) => poiId === poi.id) ||
+          (poi.category === 'parking' &&
+            canStartTrailAt(poi, { geometry: network.trails[index].geometry, isLoop })),
+      )
       .map(({ id }) => id);
   return {
     stored: storedParkSchema.parse({
       graph: encodeGraph(network.edges),
       trails,
-      pois: pois.map((poi) => ({ ...poi, trailIds: findTrailIds(poi.id) })),
+      pois: pois.map((poi) => ({ ...poi, trailIds: findTrailIds(poi) })),
     }),
     network,
     lengthComparisons: comparePublishedLengths(network.trails, sources.facts.facts),

@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { usePark } from '@/components/ui/usePark';
 import { useShowSheet } from '@/components/ui/useShowSheet';
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
+import { getPoiTrails } from '@/lib/park/getPoiTrails';
 import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import type { Poi } from '@/lib/park/types';
 
@@ -20,12 +21,10 @@ const THUMBNAIL_RADIUS_M = 450;
 
 export const PoiCard = memo(function PoiCard({ poi }: { poi: Poi }): ReactElement {
   const { t } = useTranslation('pois');
-  const { trails } = usePark();
+  const park = usePark();
   const showSheet = useShowSheet();
   const thumbnail = useMemo(() => {
-    const lines = trails
-      .filter((trail) => isMarkedTrail(trail) && poi.trailIds.includes(trail.id))
-      .map(toThumbnailLine);
+    const lines = getPoiTrails(park, poi).filter(isMarkedTrail).map(toThumbnailLine);
     return (
       <ParkThumbnail
         lines={lines}
@@ -34,7 +33,7 @@ export const PoiCard = memo(function PoiCard({ poi }: { poi: Poi }): ReactElemen
         style={StyleSheet.absoluteFill}
       />
     );
-  }, [poi, trails]);
+  }, [park, poi]);
 
   const labelParts = [poi.name];
   if (poi.hidden) labelParts.push(t('lesserKnown'));

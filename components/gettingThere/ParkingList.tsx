@@ -1,9 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { usePark } from '@/components/ui/usePark';
-import { findTrailsFromParking } from '@/lib/gettingThere/findTrailsFromParking';
+import { getPoiTrails } from '@/lib/park/getPoiTrails';
 import type { Poi, Trail } from '@/lib/park/types';
 
 import { ParkingRow } from './ParkingRow';
@@ -15,13 +15,7 @@ const MAX_LISTED_TRAIL_COUNT = 2;
 export function ParkingList({ onPressPoi }: { onPressPoi(poi: Poi): void }): ReactElement {
   const { t } = useTranslation('gettingThere');
   const park = usePark();
-  const rows = useMemo(
-    () =>
-      park.pois
-        .filter(({ category }) => category === 'parking')
-        .map((parking) => ({ parking, trails: findTrailsFromParking(park, parking) })),
-    [park],
-  );
+  const parkingPois = park.pois.filter(({ category }) => category === 'parking');
 
   function describeTrails(trails: Trail[]): string {
     if (trails.length === 0) return t('noTrails');
@@ -35,11 +29,11 @@ export function ParkingList({ onPressPoi }: { onPressPoi(poi: Poi): void }): Rea
 
   return (
     <ListCard>
-      {rows.map(({ parking, trails }) => (
+      {parkingPois.map((parking) => (
         <ParkingRow
           key={parking.id}
           parking={parking}
-          subtitle={describeTrails(trails)}
+          subtitle={describeTrails(getPoiTrails(park, parking))}
           onPress={() => onPressPoi(parking)}
         />
       ))}

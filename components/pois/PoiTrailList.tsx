@@ -1,11 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrailRow } from '@/components/trails/TrailRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { usePark } from '@/components/ui/usePark';
-import { findTrailsFromParking } from '@/lib/gettingThere/findTrailsFromParking';
+import { getPoiTrails } from '@/lib/park/getPoiTrails';
 import type { Poi } from '@/lib/park/types';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -13,19 +13,11 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 /** The trails that pass a POI, or start from a parking place. Each opens over the POI's sheet. */
 export function PoiTrailList({ poi }: { poi: Poi }): ReactElement | null {
   const { t } = useTranslation('pois');
-  const park = usePark();
-  const isParking = poi.category === 'parking';
-  const trails = useMemo(
-    () =>
-      isParking
-        ? findTrailsFromParking(park, poi)
-        : park.trails.filter(({ id }) => poi.trailIds.includes(id)),
-    [isParking, park, poi],
-  );
+  const trails = getPoiTrails(usePark(), poi);
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
   if (trails.length === 0) return null;
   return (
-    <Section title={t(isParking ? 'trailsFromParking' : 'trails')}>
+    <Section title={t(poi.category === 'parking' ? 'trailsFromParking' : 'trails')}>
       <ListCard>
         {trails.map((trail) => (
           <TrailRow

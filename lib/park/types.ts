@@ -114,7 +114,7 @@ export interface Poi extends LatLon {
   reservation: 'none' | 'optional' | 'required';
   /** The point on the main network that routes to this POI use, on its own side of any water. */
   accessPoint: Coordinate;
-  /** The trails that pass this POI. */
+  /** The trails that pass this POI, and for a parking place also those that start near it. */
   trailIds: string[];
   /** Where map symbols collide, the lower `rank` is drawn. */
   rank: number;

@@ -1,14 +1,13 @@
 import { findPoi } from '@/lib/park/findPoi';
+import { getPoiTrails } from '@/lib/park/getPoiTrails';
 import { loadParkData } from '@/lib/park/loadParkData';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 
 import { findApproaches } from '../findApproaches';
-import { findTrailsFromParking } from '../findTrailsFromParking';
 
 const park = loadParkData();
 const getApproaches = (position) => findApproaches(getRoutingEngine(), park.pois, position);
-const getTrailIds = (poiId) =>
-  findTrailsFromParking(park, findPoi(park, poiId)).map(({ id }) => id);
+const getTrailIds = (poiId) => getPoiTrails(park, findPoi(park, poiId)).map(({ id }) => id);
 
 test("Haukkalampi's parking lists its three marked loops", () => {
   expect(getTrailIds('haukkalampi-parking')).toEqual(
