@@ -1,3 +1,4 @@
+import { runToCompletion } from '@/lib/async/runInSlices';
 import { decodeGraph } from '@/lib/park/decodeGraph';
 import type { StoredPark } from '@/lib/park/storedTypes';
 import { readNetworkCuration } from './curation/networkCuration';
@@ -36,7 +37,7 @@ export async function buildPark(sources: Sources): Promise<BuiltPark> {
     findZoneName,
   });
   const mainEdges = network.edges.filter(({ isInMainComponent }) => isInMainComponent);
-  const mainGraph = decodeGraph(encodeGraph(mainEdges), []);
+  const mainGraph = runToCompletion(decodeGraph(encodeGraph(mainEdges), []));
   const pois = await buildPois({ sources, graph: mainGraph });
 
   for (const { curation, geometry } of network.trails) {

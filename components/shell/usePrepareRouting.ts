@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
+import { prepareRoutingEngine } from '@/lib/routing/getRoutingEngine';
 
 /** Long enough for the first screen to settle, and shorter than finding a trail to press. */
 export const ROUTING_PREPARATION_DELAY_MS = 1000;
@@ -9,7 +9,7 @@ export const ROUTING_PREPARATION_DELAY_MS = 1000;
 export function usePrepareRouting(isLaunched: boolean): void {
   useEffect(() => {
     if (!isLaunched) return;
-    const timeout = setTimeout(getRoutingEngine, ROUTING_PREPARATION_DELAY_MS);
+    const timeout = setTimeout(prepareRoutingEngine, ROUTING_PREPARATION_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [isLaunched]);
 }

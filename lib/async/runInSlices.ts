@@ -25,6 +25,13 @@ export async function runInSlices<Result>(
   throw new Error('The task was cancelled: signal is aborted');
 }
 
+/** Runs `task` at once, blocking the event loop. */
+export function runToCompletion<Result>(task: SlicedTask<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
 /** Maps the progress of `task` onto the range from `startFraction` to `endFraction`. */
 export function* scaleProgress<Result>(
   task: SlicedTask<Result>,

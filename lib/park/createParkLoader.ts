@@ -1,3 +1,4 @@
+import { createLazyValue, type LazyValue } from '@/lib/async/createLazyValue';
 import type { Coordinate } from '@/lib/geo/types';
 import { DEFAULT_LANGUAGE, type Language } from '@/lib/i18n/languages';
 import { decodeGraph } from './decodeGraph';
@@ -35,14 +36,20 @@ function localizeTrailPoints(trail: StoredTrail, language: Language): TrailPoint
   }));
 }
 
+export function createLazyGraph(stored: StoredPark): LazyValue<Graph> {
+  return createLazyValue(() => decodeGraph(stored.graph, stored.trails));
+}
+
 /**
  * Returns a function that gives `stored` in one language, the same object on every call.
  * `graph` and each trail's `geometry` are decoded on first access and shared between languages.
  */
-export function createParkLoader(stored: StoredPark): (language?: Language) => ParkData {
+export function createParkLoader(
+  stored: StoredPark,
+  lazyGraph = createLazyGraph(stored),
+): (language?: Language) => ParkData {
   const parkByLanguage: Partial<Record<Language, ParkData>> = {};
   const geometryByTrailId: Partial<Record<string, Coordinate[]>> = {};
-  let graph: Graph | undefined;
 
   function localizeTrail(storedTrail: StoredTrail, language: Language): Trail {
     const { edgeReferences, points, ...fields } = storedTrail;
@@ -67,7 +74,7 @@ export function createParkLoader(stored: StoredPark): (language?: Language) => P
       trailPoints: stored.trails.flatMap((trail) => localizeTrailPoints(trail, language)),
       pois: stored.pois.map((poi) => localizePoi(poi, language)),
       get graph() {
-        return (graph ??= decodeGraph(stored.graph, stored.trails));
+        return lazyGraph.getValue();
       },
     });
 }

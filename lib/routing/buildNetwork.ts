@@ -1,3 +1,4 @@
+import type { SlicedTask } from '@/lib/async/runInSlices';
 import type { Coordinate } from '@/lib/geo/types';
 import { isMarkedTrail } from '@/lib/park/isMarkedTrail';
 import type { GraphEdge, ParkData } from '@/lib/park/types';
@@ -37,7 +38,7 @@ function buildAdjacency(nodeCount: number, fromNodes: Int32Array, toNodes: Int32
   return { firstArcs, arcEdges, arcTargetNodes };
 }
 
-export function buildNetwork(park: Pick<ParkData, 'graph' | 'trails'>): Network {
+export function* buildNetwork(park: Pick<ParkData, 'graph' | 'trails'>): SlicedTask<Network> {
   const { coordinates, edges } = park.graph;
   const markedTrailIds = new Set(park.trails.filter(isMarkedTrail).map((trail) => trail.id));
   const nodesById = new Map<string, number>();
@@ -60,6 +61,7 @@ export function buildNetwork(park: Pick<ParkData, 'graph' | 'trails'>): Network 
     edgeFromNodes[edgeIndex] = registerNode(edge.fromNode, edge.coords[0]);
     edgeToNodes[edgeIndex] = registerNode(edge.toNode, edge.coords[1]);
   });
+  yield 0.5;
 
   return {
     coordinates,

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 
+import type { SlicedTask } from '@/lib/async/runInSlices';
 import { getBoundsAround } from '@/lib/geo/getBoundsAround';
 import { getDistanceM } from '@/lib/geo/getDistanceM';
 import { interpolateCoordinate } from '@/lib/geo/interpolateCoordinate';
@@ -13,9 +14,14 @@ import type { NetworkPoint } from './types';
 /** Farther than this from every edge, a position is off trail. */
 export const MAX_SNAP_DISTANCE_M = 150;
 
-function indexEdges({ coordinates, edges }: Graph): Flatbush {
+/** About 1 ms of indexing without a JIT. */
+const EDGES_PER_STEP = 256;
+
+function* indexEdges({ coordinates, edges }: Graph): SlicedTask<Flatbush> {
   const index = new Flatbush(edges.length);
-  for (const { coords } of edges) {
+  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
+    if (edgeIndex % EDGES_PER_STEP === 0) yield edgeIndex / edges.length;
+    const { coords } = edges[edgeIndex];
     let { lon: west, lat: south, lon: east, lat: north } = coordinates[coords[0]];
     for (let vertexIndex = coords[0] + 1; vertexIndex <= coords[1]; vertexIndex++) {
       const { lat, lon } = coordinates[vertexIndex];
@@ -26,14 +32,17 @@ function indexEdges({ coordinates, edges }: Graph): Flatbush {
     }
     index.add(west, south, east, north);
   }
+  yield 1;
   index.finish();
   return index;
 }
 
 /** Returns a function that finds the nearest point on any edge of `graph`. */
-export function createEdgeSnapper(graph: Graph): (position: LatLon) => NetworkPoint | null {
+export function* createEdgeSnapper(
+  graph: Graph,
+): SlicedTask<(position: LatLon) => NetworkPoint | null> {
   const { coordinates, edges } = graph;
-  const index = indexEdges(graph);
+  const index = yield* indexEdges(graph);
 
   function projectOntoEdge(position: LatLon, edgeIndex: number): PathProjection {
     const { coords } = edges[edgeIndex];

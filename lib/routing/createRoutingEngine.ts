@@ -1,3 +1,4 @@
+import { runToCompletion, scaleProgress, type SlicedTask } from '@/lib/async/runInSlices';
 import type { LatLon } from '@/lib/geo/types';
 import type { ParkData } from '@/lib/park/types';
 
@@ -22,9 +23,15 @@ import type {
 /** At dusk, 2 km of marked trail or road is easier to follow than 1 km of unmarked path. */
 const MARKED_COST_FACTORS = { marked: 1, road: 1.1, unmarked: 2 };
 
-export function createRoutingEngine(park: Pick<ParkData, 'graph' | 'trails'>): RoutingEngine {
-  const network = buildNetwork(park);
-  const snapToNetwork = createEdgeSnapper(park.graph);
+type RoutablePark = Pick<ParkData, 'graph' | 'trails'>;
+
+export function createRoutingEngine(park: RoutablePark): RoutingEngine {
+  return runToCompletion(buildRoutingEngine(park));
+}
+
+export function* buildRoutingEngine(park: RoutablePark): SlicedTask<RoutingEngine> {
+  const network = yield* scaleProgress(buildNetwork(park), 0, 0.3);
+  const snapToNetwork = yield* scaleProgress(createEdgeSnapper(park.graph), 0.3, 1);
   let markedEdgeCosts: Float64Array | undefined;
 
   function selectEdgeCosts(options?: RouteOptions): Float64Array {

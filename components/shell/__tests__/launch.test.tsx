@@ -1,7 +1,7 @@
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import * as decodeGraphModule from '@/lib/park/decodeGraph';
 import * as decodeTrailGeometryModule from '@/lib/park/decodeTrailGeometry';
-import * as createRoutingEngineModule from '@/lib/routing/createRoutingEngine';
+import * as buildNetworkModule from '@/lib/routing/buildNetwork';
 import * as createSearchIndexModule from '@/lib/search/createSearchIndex';
 
 import { ROUTING_PREPARATION_DELAY_MS } from '../usePrepareRouting';
@@ -9,7 +9,7 @@ import { ROUTING_PREPARATION_DELAY_MS } from '../usePrepareRouting';
 // The app caches these results in module state, so the spies count calls over the whole file.
 const decodeGraph = jest.spyOn(decodeGraphModule, 'decodeGraph');
 const decodeTrailGeometry = jest.spyOn(decodeTrailGeometryModule, 'decodeTrailGeometry');
-const createRoutingEngine = jest.spyOn(createRoutingEngineModule, 'createRoutingEngine');
+const buildNetwork = jest.spyOn(buildNetworkModule, 'buildNetwork');
 const createSearchIndex = jest.spyOn(createSearchIndexModule, 'createSearchIndex');
 
 test.each([false, true])(
@@ -20,7 +20,7 @@ test.each([false, true])(
     expect(app.services.map.getFeatures('pois')).not.toHaveLength(0);
     expect(decodeGraph).not.toHaveBeenCalled();
     expect(decodeTrailGeometry).not.toHaveBeenCalled();
-    expect(createRoutingEngine).not.toHaveBeenCalled();
+    expect(buildNetwork).not.toHaveBeenCalled();
     expect(createSearchIndex).not.toHaveBeenCalled();
   },
 );
@@ -30,7 +30,7 @@ test('the router is prepared after launch, before a screen asks for it', async (
   await advanceTime(ROUTING_PREPARATION_DELAY_MS);
 
   expect(decodeGraph).toHaveBeenCalledTimes(1);
-  expect(createRoutingEngine).toHaveBeenCalledTimes(1);
+  expect(buildNetwork).toHaveBeenCalledTimes(1);
 });
 
 test('opening a trail decodes the geometry of that trail only', async () => {
