@@ -14,15 +14,16 @@ export async function runInSlices<Result>(
   task: SlicedTask<Result>,
   { onProgress, signal }: SliceOptions = {},
 ): Promise<Result> {
-  while (!signal?.aborted) {
+  while (true) {
+    // The first slice waits too, as the caller may have used up this frame with an earlier task.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal?.aborted) throw new Error('The task was cancelled: signal is aborted');
     const deadline = performance.now() + SLICE_DURATION_MS;
     let step = task.next();
     while (!step.done && performance.now() < deadline) step = task.next();
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
   }
-  throw new Error('The task was cancelled: signal is aborted');
 }
 
 /** Runs `task` at once, blocking the event loop. */
