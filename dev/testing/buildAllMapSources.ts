@@ -22,15 +22,12 @@ export interface MapVariant {
 }
 
 /** Returns every source that the map can show in one variant. */
-export function buildAllMapSources({
-  mode = 'light',
-  styleId = null,
-  language = 'en',
-  hasSelection = false,
-}: MapVariant = {}): MapSource[] {
+export function buildAllMapSources(
+  { mode = 'light', styleId = null, language = 'en', hasSelection = false }: MapVariant = {},
+  { trails, pois } = loadParkData(language),
+): MapSource[] {
   const files = FAKE_MAP_FILES;
   const palette = getMapPalette(mode, styleId);
-  const { trails, pois } = loadParkData(language);
   const tiles = styleId && {
     styleId,
     tileUrls: ['https://tiles.example/{z}/{x}/{y}'],
