@@ -66,6 +66,20 @@ export function createNotificationService(): NotificationService {
     },
 
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+    onPress(listener) {
+      function handleResponse({ notification }: Notifications.NotificationResponse): void {
+        // Both platforms keep the last response until it is cleared, also one sent as an event.
+        Notifications.clearLastNotificationResponse();
+        listener(notification.request.identifier);
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      // The event of a press that launched the app is sent before JavaScript listens.
+      const lastResponse = Notifications.getLastNotificationResponse();
+      if (lastResponse) handleResponse(lastResponse);
+      return () => subscription.remove();
+    },
+
     needsExactAlarmAccess: () =>
       Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
     openExactAlarmSettings: () =>

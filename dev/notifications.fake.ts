@@ -18,6 +18,8 @@ export interface FakeNotificationsState {
 
 export interface FakeNotifications extends NotificationService {
   controls: StoreApi<FakeNotificationsState>;
+  /** Presses a delivered notification. Without a listener, the next one receives the press. */
+  pressNotification(id: string): void;
 }
 
 export function createFakeNotifications(): FakeNotifications {
@@ -30,12 +32,21 @@ export function createFakeNotifications(): FakeNotifications {
     pendingNotifications: [],
   }));
 
+  const pressListeners = new Set<(id: string) => void>();
+  let undeliveredPressId: string | null = null;
+
+  function pressNotification(id: string): void {
+    undeliveredPressId = pressListeners.size === 0 ? id : null;
+    for (const listener of pressListeners) listener(id);
+  }
+
   function getOtherNotifications(id: string): LocalNotification[] {
     return controls.getState().pendingNotifications.filter((pending) => pending.id !== id);
   }
 
   return {
     controls,
+    pressNotification,
 
     getPermission: async () => controls.getState().permission,
 
@@ -60,6 +71,12 @@ export function createFakeNotifications(): FakeNotifications {
 
     async cancelNotification(id) {
       controls.setState({ pendingNotifications: getOtherNotifications(id) });
+    },
+
+    onPress(listener) {
+      pressListeners.add(listener);
+      if (undeliveredPressId !== null) pressNotification(undeliveredPressId);
+      return () => pressListeners.delete(listener);
     },
 
     needsExactAlarmAccess: () => controls.getState().needsExactAlarmAccess,

@@ -12,6 +12,9 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
 }));
 
 const mocked = jest.mocked(Notifications);
@@ -84,4 +87,58 @@ test.each([
   replacedSystem.restore();
   versionSpy.mockRestore();
   expect(needsAccess).toBe(expected);
+});
+
+describe('onPress', () => {
+  const responseListeners = new Set<(response: Notifications.NotificationResponse) => void>();
+  const listener = jest.fn();
+
+  /** Does what both native emitters do: keeps the response, then sends it as an event. */
+  function emitResponse(identifier: string): void {
+    const response = {
+      notification: { request: { identifier } },
+    } as Notifications.NotificationResponse;
+    mocked.getLastNotificationResponse.mockReturnValue(response);
+    for (const responseListener of responseListeners) responseListener(response);
+  }
+
+  beforeEach(() => {
+    responseListeners.clear();
+    listener.mockClear();
+    mocked.getLastNotificationResponse.mockReturnValue(null);
+    mocked.clearLastNotificationResponse.mockImplementation(() => {
+      mocked.getLastNotificationResponse.mockReturnValue(null);
+    });
+    mocked.addNotificationResponseReceivedListener.mockImplementation((responseListener) => {
+      responseListeners.add(responseListener);
+      return { remove: () => responseListeners.delete(responseListener) };
+    });
+  });
+
+  test('reports each press of the same id', () => {
+    notifications.onPress(listener);
+    emitResponse('a');
+    emitResponse('a');
+    expect(listener.mock.calls).toEqual([['a'], ['a']]);
+  });
+
+  test('reports the press that launched the app', () => {
+    emitResponse('a');
+    notifications.onPress(listener);
+    expect(listener.mock.calls).toEqual([['a']]);
+  });
+
+  test('does not repeat a reported press to a later listener', () => {
+    notifications.onPress(jest.fn());
+    emitResponse('a');
+    notifications.onPress(listener);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('reports nothing after unsubscribing', () => {
+    const unsubscribe = notifications.onPress(listener);
+    unsubscribe();
+    emitResponse('a');
+    expect(listener).not.toHaveBeenCalled();
+  });
 });

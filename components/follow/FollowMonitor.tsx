@@ -12,6 +12,7 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 import { useFollowAlerts } from './useFollowAlerts';
 import { useFollowPosition } from './useFollowPosition';
 import { useIsFarFromPark } from './useIsFarFromPark';
+import { useReminderPress } from './useReminderPress';
 import { useReturnPlanning } from './useReturnPlanning';
 import { useTurnaround } from './useTurnaround';
 import { TURNAROUND_NOTIFICATION_ID, useTurnaroundReminder } from './useTurnaroundReminder';
@@ -26,6 +27,7 @@ export function FollowMonitor(): ReactElement | null {
   const stopExpiredWalk = useAppStore(followStore, (state) => state.stopExpiredWalk);
   const isForeground = useIsForeground();
   const isFarFromPark = useIsFarFromPark();
+  useReminderPress();
 
   useEffect(() => {
     if (isForeground) stopExpiredWalk();

@@ -19,6 +19,11 @@ export interface NotificationService {
   scheduleNotification(notification: LocalNotification): Promise<void>;
   /** Does nothing if `id` is not pending. */
   cancelNotification(id: string): Promise<void>;
+  /**
+   * Calls `listener` with the `id` of each pressed notification until the returned function is
+   * called. A press that no listener has received, such as one that launched the app, comes first.
+   */
+  onPress(listener: (id: string) => void): () => void;
   /** True if delivery can be late until the user allows exact alarms, which cannot be queried. */
   needsExactAlarmAccess(): boolean;
   openExactAlarmSettings(): Promise<void>;
