@@ -14,8 +14,6 @@ const APPROXIMATE_ZOOM = 11;
 interface LocateState {
   /** True while the map explains why locate-me has no current position to show. */
   isNoticeVisible: boolean;
-  /** True while locate-me waits for a fix to centre the camera on. */
-  isPending: boolean;
   /** Centres the camera on the current or next fix, and tracks the fixes after it. */
   locate(): void;
   dismissNotice(): void;
@@ -27,15 +25,14 @@ export const locateStore = defineStore<LocateState>((set, get, services) => {
   const map = mapStore.getStore(services);
 
   function updateCamera({ access, fix }: LocationSnapshot): void {
+    const { isAwaitingLocation, isTrackingLocation, trackLocation, stopTrackingLocation } =
+      map.getState();
     if (fix === null || isFarFromPark(fix)) {
-      map.getState().stopTrackingLocation();
-    } else if (get().isPending) {
-      set({ isPending: false });
-      map
-        .getState()
-        .trackLocation(fix, access?.permission === 'approximate' ? APPROXIMATE_ZOOM : PRECISE_ZOOM);
-    } else if (map.getState().isTrackingLocation) {
-      map.getState().trackLocation(fix);
+      if (isTrackingLocation) stopTrackingLocation();
+    } else if (isAwaitingLocation) {
+      trackLocation(fix, access?.permission === 'approximate' ? APPROXIMATE_ZOOM : PRECISE_ZOOM);
+    } else if (isTrackingLocation) {
+      trackLocation(fix);
     }
   }
 
@@ -46,21 +43,17 @@ export const locateStore = defineStore<LocateState>((set, get, services) => {
     }
   });
 
-  // A late fix must not move the camera away from what the hiker has opened meanwhile.
-  map.subscribe((state, previousState) => {
-    if (get().isPending && state.cameraTarget !== previousState.cameraTarget) {
-      set({ isPending: false });
-    }
-  });
-
   return {
     isNoticeVisible: false,
-    isPending: false,
     locate() {
       const state = location.getState();
-      set({ isPending: true, isNoticeVisible: selectLocationStatus(state) !== 'ready' });
+      set({ isNoticeVisible: selectLocationStatus(state) !== 'ready' });
+      map.getState().setAwaitingLocation(true);
       updateCamera(state);
     },
-    dismissNotice: () => set({ isNoticeVisible: false, isPending: false }),
+    dismissNotice() {
+      set({ isNoticeVisible: false });
+      map.getState().setAwaitingLocation(false);
+    },
   };
 });

@@ -17,6 +17,8 @@ interface MapState {
   topBarHeight: number;
   /** True while the camera follows the location. A pan or another camera request ends it. */
   isTrackingLocation: boolean;
+  /** True while the camera waits for a fix to track. A pan or a camera request ends it too. */
+  isAwaitingLocation: boolean;
   /** Replaces the default handling of presses and long presses while a sheet picks points. */
   pressHandler: MapPressHandler | null;
   setOverlay(overlay: MapOverlay): void;
@@ -24,6 +26,7 @@ interface MapState {
   moveCamera(target: CameraTarget): void;
   setSheetHeight(height: number): void;
   setTopBarHeight(height: number): void;
+  setAwaitingLocation(isAwaitingLocation: boolean): void;
   /** Centres the camera on `position` and keeps `isTrackingLocation` set. */
   trackLocation(position: LatLon, zoom?: number): void;
   stopTrackingLocation(): void;
@@ -37,14 +40,21 @@ export const mapStore = defineStore<MapState>((set) => ({
   sheetHeight: 0,
   topBarHeight: 0,
   isTrackingLocation: false,
+  isAwaitingLocation: false,
   pressHandler: null,
   setOverlay: (overlay) => set({ overlay }),
   setCursor: (cursor) => set({ cursor }),
-  moveCamera: (cameraTarget) => set({ cameraTarget, isTrackingLocation: false }),
+  moveCamera: (cameraTarget) =>
+    set({ cameraTarget, isTrackingLocation: false, isAwaitingLocation: false }),
   setSheetHeight: (sheetHeight) => set({ sheetHeight }),
   setTopBarHeight: (topBarHeight) => set({ topBarHeight }),
+  setAwaitingLocation: (isAwaitingLocation) => set({ isAwaitingLocation }),
   trackLocation: (center, zoom) =>
-    set({ cameraTarget: { type: 'center', center, zoom }, isTrackingLocation: true }),
-  stopTrackingLocation: () => set({ isTrackingLocation: false }),
+    set({
+      cameraTarget: { type: 'center', center, zoom },
+      isTrackingLocation: true,
+      isAwaitingLocation: false,
+    }),
+  stopTrackingLocation: () => set({ isTrackingLocation: false, isAwaitingLocation: false }),
   setPressHandler: (pressHandler) => set({ pressHandler }),
 }));

@@ -17,7 +17,7 @@ import {
   walkTo,
 } from '@/dev/testing/hikeActions';
 import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { advanceTime, renderApp, type App } from '@/dev/testing/renderApp';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';
 import { LOCATION_COLORS } from '@/lib/map/mapPalettes';
 import { mapStore } from '@/lib/stores/mapStore';
@@ -48,6 +48,10 @@ describe('battery', () => {
 });
 
 describe('locate-me', () => {
+  function getCameraTarget({ services }: App) {
+    return mapStore.getStore(services).getState().cameraTarget;
+  }
+
   it.each([true, false])(
     'acceptance 11: denied, hasPass %s: it prompts, and trails still work',
     async (hasPass) => {
@@ -85,13 +89,38 @@ describe('locate-me', () => {
 
   it('follows the hiker until they pan', async () => {
     const app = await renderHike();
-    const getCameraTarget = () => mapStore.getStore(app.services).getState().cameraTarget;
     await pressButton('Show my position');
     await walkTo(app, 100);
     const { lat, lon } = app.services.location.controls.getState().position!;
     await applyChange(() => app.services.map.startGesture());
     await walkTo(app, 200);
-    expect(getCameraTarget()).toMatchObject({ center: { lat, lon } });
+    expect(getCameraTarget(app)).toMatchObject({ center: { lat, lon } });
+  });
+
+  describe('before the first fix', () => {
+    let app: App;
+
+    async function receiveFix(): Promise<void> {
+      await setLocation(app, { position: START });
+      await advanceTime(10_000);
+    }
+
+    beforeEach(async () => {
+      app = await renderHike({ position: null });
+      await pressButton('Show my position');
+    });
+
+    it('centres the camera when the fix arrives', async () => {
+      await receiveFix();
+      expect(getCameraTarget(app)).toMatchObject({ center: { lat: START.lat, lon: START.lon } });
+    });
+
+    it('is cancelled by a pan', async () => {
+      const expectedTarget = getCameraTarget(app);
+      await applyChange(() => app.services.map.startGesture());
+      await receiveFix();
+      expect(getCameraTarget(app)).toBe(expectedTarget);
+    });
   });
 
   it.each([
