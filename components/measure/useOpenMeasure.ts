@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 
 import { useRequirePass } from '@/components/pass/useRequirePass';
 import { useShowSheet } from '@/components/ui/useShowSheet';
-import { createSlots } from '@/lib/measure/waypointSlots';
 import type { Waypoint } from '@/lib/routing/types';
 import { measureStore } from '@/lib/stores/measureStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -10,21 +9,22 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 /**
  * Returns a function that opens Measure on the map, or the Pass screen without the pass.
  * `waypoints` replace the current measurement as one undo step; without them it is kept.
+ * `name` names the route until its waypoints change.
  */
-export function useOpenMeasure(): (waypoints?: readonly Waypoint[]) => void {
+export function useOpenMeasure(): (waypoints?: readonly Waypoint[], name?: string) => void {
   const requirePass = useRequirePass();
   const showSheet = useShowSheet();
-  const editSlots = useAppStore(measureStore, (state) => state.editSlots);
+  const replaceWaypoints = useAppStore(measureStore, (state) => state.replaceWaypoints);
   const resetSheet = useAppStore(measureStore, (state) => state.resetSheet);
   return useCallback(
-    (waypoints) =>
+    (waypoints, name) =>
       requirePass(() => {
         if (waypoints) {
-          editSlots(() => createSlots(waypoints));
+          replaceWaypoints(waypoints, name);
           resetSheet();
         }
         showSheet({ type: 'measure' });
       }),
-    [requirePass, showSheet, editSlots, resetSheet],
+    [requirePass, showSheet, replaceWaypoints, resetSheet],
   );
 }

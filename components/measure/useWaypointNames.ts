@@ -5,6 +5,8 @@ import { getFilledWaypoints, isClosedRoute, type WaypointSlots } from '@/lib/mea
 import { findTrail } from '@/lib/park/findTrail';
 import { getRoutingEngine } from '@/lib/routing/getRoutingEngine';
 import type { Waypoint } from '@/lib/routing/types';
+import { measureStore } from '@/lib/stores/measureStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
 
 interface WaypointNames {
   /** Returns the waypoint's own name, or that of the trail or way that it lies on. */
@@ -16,6 +18,7 @@ interface WaypointNames {
 export function useWaypointNames(): WaypointNames {
   const { t } = useTranslation('measure');
   const park = usePark();
+  const routeNames = useAppStore(measureStore, (state) => state.routeNames);
 
   function getWaypointName(waypoint: Waypoint): string {
     if (waypoint.name !== null) return waypoint.name;
@@ -26,6 +29,8 @@ export function useWaypointNames(): WaypointNames {
   }
 
   function getRouteName(slots: WaypointSlots): string {
+    const routeName = routeNames.get(slots);
+    if (routeName !== undefined) return routeName;
     const waypoints = getFilledWaypoints(slots);
     const start = getWaypointName(waypoints[0]);
     if (isClosedRoute(slots)) return t('loopName', { start });

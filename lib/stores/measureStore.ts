@@ -1,4 +1,5 @@
 import { createSlots, type WaypointSlots } from '@/lib/measure/waypointSlots';
+import type { Waypoint } from '@/lib/routing/types';
 
 import { defineStore } from './defineStore';
 
@@ -10,10 +11,14 @@ interface MeasureState {
   slots: WaypointSlots;
   /** Earlier values of `slots`, oldest first. */
   history: WaypointSlots[];
+  /** The names that routes were opened with. An edit makes new slots, which have no entry. */
+  routeNames: WeakMap<WaypointSlots, string>;
   /** The React key of the sheet. A new key mounts the sheet again, at its half stop. */
   sheetKey: number;
   /** Applies `edit` as one undo step. */
   editSlots(edit: (slots: WaypointSlots) => WaypointSlots): void;
+  /** Replaces the measurement as one undo step. `name` applies until the waypoints change. */
+  replaceWaypoints(waypoints: readonly Waypoint[], name?: string): void;
   undoEdit(): void;
   /** Uncovers the map, which a sheet that was left at its full stop would hide. */
   resetSheet(): void;
@@ -22,12 +27,18 @@ interface MeasureState {
 export const measureStore = defineStore<MeasureState>((set, get) => ({
   slots: createSlots(),
   history: [],
+  routeNames: new WeakMap(),
   sheetKey: 0,
   editSlots(edit) {
     const { slots, history } = get();
     const editedSlots = edit(slots);
     if (editedSlots === slots) return;
     set({ slots: editedSlots, history: [...history, slots].slice(-MAX_HISTORY_LENGTH) });
+  },
+  replaceWaypoints(waypoints, name) {
+    const slots = createSlots(waypoints);
+    if (name !== undefined) get().routeNames.set(slots, name);
+    get().editSlots(() => slots);
   },
   undoEdit() {
     const { history } = get();
