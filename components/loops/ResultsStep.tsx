@@ -69,7 +69,7 @@ export function ResultsStep({ start }: { start: Waypoint }): ReactElement {
           loop={loop}
           startPoi={startPoi}
           isBest={index === 0}
-          onPress={() => openMeasure(loop.waypoints)}
+          onPress={() => openMeasure(loop.waypoints, loop.trail?.name)}
         />
       ))}
     </View>

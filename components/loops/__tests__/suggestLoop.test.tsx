@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/dev/testing/renderApp';
+import { applyChange } from '@/dev/testing/appActions';
+import { TRAIL } from '@/dev/testing/followActions';
+import { advanceTime, renderApp, type App } from '@/dev/testing/renderApp';
 import { storedMeasurements } from '@/lib/saved/savedRecords';
 
 const SEARCH_TIME_MS = 100;
@@ -53,6 +55,41 @@ it('keeps the figures and line of a card in Measure, and after saving and a rest
   await pressFirstControl('button', 'Open in Measure');
   expect(getFigureLabels()).toEqual(expectedFigures);
   expect(restartedApp.services.map.getFeatures('routes')).toEqual(expectedLines);
+});
+
+describe('the name of a saved marked loop', () => {
+  let app: App;
+
+  async function saveMeasurement(): Promise<string> {
+    await pressFirstControl('button', 'Save measurement');
+    const [{ name }] = await storedMeasurements.readAll(app.services);
+    return name;
+  }
+
+  function addWaypoint(): Promise<void> {
+    return applyChange(() => app.services.map.press(TRAIL.geometry[20]));
+  }
+
+  beforeEach(async () => {
+    app = await renderApp({ hasPass: true, url: '/suggest-loop?poiId=haukkalampi-parking' });
+    await answerQuestions('2 h', 'No preference');
+    await pressFirstControl('button', /^Korpinkierros/);
+  });
+
+  it("is the trail's name", async () => {
+    expect(await saveMeasurement()).toBe('Korpinkierros');
+  });
+
+  it('comes from its start once a waypoint has changed', async () => {
+    await addWaypoint();
+    expect(await saveMeasurement()).toBe('Loop from Haukkalampi parking');
+  });
+
+  it("is the trail's name again once the change is undone", async () => {
+    await addWaypoint();
+    await pressFirstControl('button', 'Undo last change');
+    expect(await saveMeasurement()).toBe('Korpinkierros');
+  });
 });
 
 it('says so when no loop fits', async () => {
