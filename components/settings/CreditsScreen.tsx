@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -24,6 +26,13 @@ export function CreditsScreen(): ReactElement {
           </ListCard>
         </Section>
       ))}
+      <ListCard>
+        <ListRow
+          title={t('licences.title')}
+          subtitle={t('licences.subtitle')}
+          onPress={() => router.navigate('/settings/licences')}
+        />
+      </ListCard>
       <AppText variant="caption" color="textMuted">
         {t('credits.adaptation')}
       </AppText>

@@ -1,16 +1,8 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-interface SourceMap {
-  sources: string[];
-  sourcesContent: (string | null)[];
-}
-
-interface BundledModule {
-  modulePath: string;
-  content: string;
-}
+import { readBundle, type BundledModule } from './readBundle';
 
 const MAX_BYTECODE_BYTES = 8_000_000;
 /** Three weights of Inter, two of Barlow Condensed, and two icon fonts. */
@@ -64,14 +56,7 @@ function checkFonts(platform: string): void {
 }
 
 function checkBundle(platform: string): void {
-  const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
-  const [bytecodeName] = readdirSync(bundleDirectory).filter((name) => name.endsWith('.hbc'));
-  const bytecodePath = path.join(bundleDirectory, bytecodeName);
-  const sourceMap: SourceMap = JSON.parse(readFileSync(`${bytecodePath}.map`, 'utf8'));
-  const modules = sourceMap.sources.map((source, index) => ({
-    modulePath: source.replace(/^\//, ''),
-    content: sourceMap.sourcesContent[index] ?? '',
-  }));
+  const { bytecodePath, modules } = readBundle(exportDirectory, platform);
   const modulePaths = modules.map(({ modulePath }) => modulePath);
 
   assert.ok(

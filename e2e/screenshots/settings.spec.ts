@@ -24,4 +24,11 @@ test('settings', async ({ app, page }) => {
   await app.capture('settings-battery-tips');
   await app.navigate('/settings/credits');
   await app.capture('settings-credits');
+
+  await page.getByText(app.translate('settings:credits.adaptation')).scrollIntoViewIfNeeded();
+  await app.capture('settings-credits-software');
+  await getButton('settings:licences.title').click();
+  await app.capture('settings-licences');
+  await page.getByRole('button', { name: '@expo-google-fonts/barlow-condensed' }).click();
+  await app.capture('settings-licence-text');
 });

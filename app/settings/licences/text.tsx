@@ -1,0 +1,1 @@
+export { LicenceTextScreen as default } from '@/components/settings/LicenceTextScreen';
