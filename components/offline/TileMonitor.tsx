@@ -14,7 +14,7 @@ export function TileMonitor(): null {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const startProbing = useAppStore(tileStore, (state) => state.startProbing);
-  const hydrateAreas = useAppStore(offlineAreaStore, (state) => state.hydrate);
+  const hydrateAreas = useAppStore(offlineAreaStore, (state) => state.hydrateStore);
 
   useEffect(() => {
     void hydrateAreas();

@@ -7,7 +7,7 @@ interface DestinationState {
   destination: Destination | null;
   /** True while the path to the destination is highlighted on the map. */
   areDirectionsVisible: boolean;
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
   setDestination(destination: Destination): void;
   showDirections(): void;
   clearDestination(): void;
@@ -23,7 +23,7 @@ export const destinationStore = defineStore<DestinationState>((set, _get, servic
   return {
     destination: null,
     areDirectionsVisible: false,
-    async hydrate() {
+    async hydrateStore() {
       const record = await storedDestination.read(services);
       if (record === null) return;
       const { setAt, ...destination } = record;

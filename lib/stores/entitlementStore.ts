@@ -8,7 +8,7 @@ import { defineStore } from './defineStore';
 
 interface EntitlementState {
   entitlement: Entitlement;
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
   startTrial(): Promise<void>;
   /** Checks the trial now, every minute and at its expiry, until the returned function is called. */
   startTrialClock(): () => void;
@@ -44,13 +44,13 @@ export const entitlementStore = defineStore<EntitlementState>((set, get, service
   }
 
   async function dispatchEvent(event: EntitlementEvent): Promise<boolean> {
-    await get().hydrate();
+    await get().hydrateStore();
     return applyEvent(event);
   }
 
   return {
     entitlement: INITIAL_ENTITLEMENT,
-    hydrate: () => (hydration ??= loadEntitlement()),
+    hydrateStore: () => (hydration ??= loadEntitlement()),
 
     async startTrial() {
       await dispatchEvent({ type: 'trial_started' });
@@ -61,7 +61,7 @@ export const entitlementStore = defineStore<EntitlementState>((set, get, service
       let isStopped = false;
 
       async function checkTrial(): Promise<void> {
-        await get().hydrate();
+        await get().hydrateStore();
         if (isStopped) return;
         // The next check does not wait for the write, so slow storage cannot delay the expiry.
         void applyEvent({ type: 'clock_checked' });

@@ -21,7 +21,7 @@ interface FollowStoreState {
   /** The ways back to the start of `current`. Null while they are being computed. */
   returnPlan: ReturnPlan | null;
   isHydrated: boolean;
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
   /** Replaces the route that is being followed, if any. */
   startFollowing(request: FollowRequest): void;
   /** Brings back a state that `startFollowing` or `stopFollowing` replaced. */
@@ -71,7 +71,7 @@ export const followStore = defineStore<FollowStoreState>((set, get, services) =>
     returnPlan: null,
     isHydrated: false,
 
-    async hydrate() {
+    async hydrateStore() {
       const restored = await readStoredState(services);
       set({ current: get().current ?? restored, isHydrated: true });
     },

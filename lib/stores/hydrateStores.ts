@@ -11,8 +11,8 @@ import { shareLogStore } from './shareLogStore';
 /** Loads every persisted store. Resolves when those that the first screen needs have loaded. */
 export async function hydrateStores(services: Services): Promise<void> {
   await Promise.all([
-    settingsStore.getStore(services).getState().hydrate(),
-    entitlementStore.getStore(services).getState().hydrate(),
+    settingsStore.getStore(services).getState().hydrateStore(),
+    entitlementStore.getStore(services).getState().hydrateStore(),
   ]);
   for (const store of [
     destinationStore,
@@ -21,6 +21,6 @@ export async function hydrateStores(services: Services): Promise<void> {
     importedTrackStore,
     shareLogStore,
   ]) {
-    void store.getStore(services).getState().hydrate();
+    void store.getStore(services).getState().hydrateStore();
   }
 }

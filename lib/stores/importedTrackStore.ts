@@ -11,7 +11,7 @@ interface ImportedTrackState {
   /** The latest import, until it is saved. */
   draft: ImportedTrack | null;
   trackEditor: RecordEditor<ImportedTrack>;
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
   setDraft(draft: ImportedTrack): void;
   /** Resolves to false, and keeps the draft, if the saved imports leave no room for it. */
   saveDraft(): Promise<boolean>;
@@ -30,7 +30,7 @@ export const importedTrackStore = defineStore<ImportedTrackState>((set, get, ser
     setRecords: (tracks) => set({ tracks }),
   }),
 
-  hydrate: () => get().trackEditor.hydrateRecords(),
+  hydrateStore: () => get().trackEditor.hydrateRecords(),
   setDraft: (draft) => set({ draft }),
 
   async saveDraft() {

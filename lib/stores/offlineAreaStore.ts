@@ -23,7 +23,7 @@ interface OfflineAreaState {
   /** The progress of the one download that may run at a time. */
   progress: PackProgress | null;
   /** Loads the areas and reconciles them with the native packs. */
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
   refreshFreeBytes(): Promise<void>;
   /** Does nothing while another download runs or a requirement is not met. */
   startDownload(style: MapStyleId): Promise<void>;
@@ -91,14 +91,14 @@ export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, service
     isHydrated: false,
     freeBytes: null,
     progress: null,
-    hydrate: () => (hydration ??= loadAreas()),
+    hydrateStore: () => (hydration ??= loadAreas()),
 
     async refreshFreeBytes() {
       set({ freeBytes: await offlinePacks.getFreeBytes() });
     },
 
     async startDownload(style) {
-      await get().hydrate();
+      await get().hydrateStore();
       await get().refreshFreeBytes();
       if (!isDownloadAllowed()) return;
 
@@ -118,7 +118,7 @@ export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, service
     cancelDownload: () => download?.abort(),
 
     async deleteArea(id) {
-      await get().hydrate();
+      await get().hydrateStore();
       const isDeleted = await deletePack(id);
       if (isDeleted) removeArea(id);
       // A deletion can fail after the pack is gone, which must not leave the area ready.

@@ -24,7 +24,7 @@ interface SavedState {
   placeEditor: RecordEditor<SavedPlace>;
   measurementEditor: RecordEditor<SavedMeasurement>;
   trailEditor: RecordEditor<SavedTrail>;
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
 }
 
 export const savedStore = defineStore<SavedState>((set, get, services) => ({
@@ -62,7 +62,7 @@ export const savedStore = defineStore<SavedState>((set, get, services) => ({
     setRecords: (trails) => set({ trails }),
   }),
 
-  async hydrate() {
+  async hydrateStore() {
     const { placeEditor, measurementEditor, trailEditor } = get();
     await Promise.all([
       placeEditor.hydrateRecords(),

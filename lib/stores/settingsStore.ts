@@ -4,7 +4,7 @@ import { defineStore } from './defineStore';
 
 interface SettingsState {
   settings: Settings;
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
   /** Applies `changes` at once, and resolves when the write has ended. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }
@@ -21,11 +21,11 @@ export const settingsStore = defineStore<SettingsState>((set, get, services) => 
 
   return {
     settings: DEFAULT_SETTINGS,
-    hydrate: () => (hydration ??= loadSettings()),
+    hydrateStore: () => (hydration ??= loadSettings()),
     async updateSettings(changes) {
       Object.assign(changesSinceLaunch, changes);
       set({ settings: { ...get().settings, ...changes } });
-      await get().hydrate();
+      await get().hydrateStore();
       await storedSettings.write(services, get().settings);
     },
   };

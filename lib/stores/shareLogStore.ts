@@ -6,7 +6,7 @@ import { defineStore } from './defineStore';
 interface ShareLogState {
   /** Newest first. */
   entries: ShareLogEntry[];
-  hydrate(): Promise<void>;
+  hydrateStore(): Promise<void>;
   /** Logs `position` as `id` and opens the share sheet. Rejects, and logs nothing, if it cannot open. */
   sharePosition(
     id: string,
@@ -27,7 +27,7 @@ export const shareLogStore = defineStore<ShareLogState>((set, get, services) => 
   return {
     entries: [],
 
-    async hydrate() {
+    async hydrateStore() {
       set({ entries: await storedShareLog.read(services) });
     },
 

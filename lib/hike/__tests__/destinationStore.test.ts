@@ -13,6 +13,6 @@ it.each([
   await jest.advanceTimersByTimeAsync(hours * 60 * 60_000);
 
   const restartedStore = destinationStore.getStore({ ...services });
-  await restartedStore.getState().hydrate();
+  await restartedStore.getState().hydrateStore();
   expect(restartedStore.getState().destination).toEqual(expected);
 });

@@ -38,7 +38,7 @@ async function getNamesAfterRestart(): Promise<string[]> {
   jest.clearAllTimers();
   services.storage.controls.setState({ delayMs: 0 });
   const restartedServices = { ...services };
-  await savedStore.getStore(restartedServices).getState().hydrate();
+  await savedStore.getStore(restartedServices).getState().hydrateStore();
   return getNames(restartedServices);
 }
 

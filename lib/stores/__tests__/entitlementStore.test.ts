@@ -19,7 +19,7 @@ async function launchStore(services: Services, minute: number) {
   jest.clearAllTimers();
   jest.setSystemTime(START_MS + minute * MINUTE_MS);
   const { getState } = entitlementStore.getStore({ ...services });
-  await getState().hydrate();
+  await getState().hydrateStore();
   await jest.advanceTimersByTimeAsync(0);
   return getState;
 }

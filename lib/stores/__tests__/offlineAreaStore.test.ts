@@ -31,8 +31,8 @@ async function launchStores(fakes: TestServices) {
   const services = { ...fakes };
   const { getState } = offlineAreaStore.getStore(services);
   deviceStore.getStore(services).setState({ isOnline: true });
-  await entitlementStore.getStore(services).getState().hydrate();
-  await getState().hydrate();
+  await entitlementStore.getStore(services).getState().hydrateStore();
+  await getState().hydrateStore();
   return {
     services,
     getState,
