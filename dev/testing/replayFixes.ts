@@ -37,6 +37,14 @@ export function walkOffsets(
   return simulateWalk(createLocalPath(offsets), options);
 }
 
+/** Follows `path` through a noiseless walk along `offsets`. */
+export function replayWalk(
+  path: readonly Coordinate[],
+  offsets: Parameters<typeof createLocalPath>[0],
+): ReturnType<typeof replayFixes> {
+  return replayFixes(path, walkOffsets(offsets));
+}
+
 export function getMaxErrorM(
   progressesM: readonly number[],
   fixes: readonly { trueDistanceM: number }[],

@@ -1,58 +1,39 @@
-import { getStateProgressM, replayFixes, walkOffsets } from '@/dev/testing/replayFixes';
+import { LINE, SQUARE } from '@/dev/testing/followFixtures';
+import { getStateProgressM, replayFixes, replayWalk } from '@/dev/testing/replayFixes';
 import { createLocalPath, simulateWalk } from '@/dev/testing/simulateWalk';
 
 import { isExpired } from '../followState';
 
 const HOUR_MS = 3_600_000;
-const LINE = createLocalPath([
-  [0, 0],
-  [2000, 0],
-]);
-const SQUARE = createLocalPath([
-  [0, 0],
-  [0, 500],
-  [500, 500],
-  [500, 0],
-  [0, 0],
-]);
 
 test('setting off the wrong way round a loop and correcting it is not an arrival', () => {
-  const { state, events } = replayFixes(
-    SQUARE,
-    walkOffsets([
-      [0, 0],
-      [150, 0],
-      [0, 0],
-      [0, 300],
-    ]),
-  );
+  const { state, events } = replayWalk(SQUARE, [
+    [0, 0],
+    [150, 0],
+    [0, 0],
+    [0, 300],
+  ]);
   expect(events).not.toContain('arrival');
   expect(getStateProgressM(state)).toBeCloseTo(300, -1);
 });
 
 test('going back to the car just after the start is not an arrival', () => {
-  const { state, events } = replayFixes(
-    LINE,
-    walkOffsets([
-      [0, 0],
-      [200, 0],
-      [0, 0],
-      [300, 0],
-    ]),
-  );
+  const { state, events } = replayWalk(LINE, [
+    [0, 0],
+    [200, 0],
+    [0, 0],
+    [300, 0],
+  ]);
   expect(events).not.toContain('arrival');
   expect(getStateProgressM(state)).toBeCloseTo(300, -1);
 });
 
 test('turning round halfway and walking back is an arrival', () => {
-  const { state } = replayFixes(
-    LINE,
-    walkOffsets([
-      [0, 0],
-      [1000, 0],
-      [0, 0],
-    ]),
-  );
+  const { state } = replayWalk(LINE, [
+    [0, 0],
+    [1000, 0],
+    [0, 0],
+  ]);
   expect(state.progress.status).toBe('arrived');
 });
 

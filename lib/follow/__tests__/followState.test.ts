@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 
+import { LINE, SQUARE } from '@/dev/testing/followFixtures';
 import {
   getMaxErrorM,
   getStateProgressM,
   replayFixes,
+  replayWalk,
   walkOffsets,
 } from '@/dev/testing/replayFixes';
 import { createLocalPath, offsetPosition, simulateWalk } from '@/dev/testing/simulateWalk';
@@ -14,18 +16,6 @@ import { canReverse, reverseDirection } from '../followState';
 import { getRoutePosition } from '../getRoutePosition';
 import { progressSchema } from '../types';
 
-const LINE = createLocalPath([
-  [0, 0],
-  [2000, 0],
-]);
-const SQUARE = createLocalPath([
-  [0, 0],
-  [0, 500],
-  [500, 500],
-  [500, 0],
-  [0, 0],
-]);
-
 describe('field cases', () => {
   test("a first fix nearer a loop's last vertex leaves the whole loop", () => {
     const openSquare = createLocalPath([
@@ -35,13 +25,10 @@ describe('field cases', () => {
       [500, 0],
       [20, 0],
     ]);
-    const { state } = replayFixes(
-      openSquare,
-      walkOffsets([
-        [25, 0],
-        [24, 0],
-      ]),
-    );
+    const { state } = replayWalk(openSquare, [
+      [25, 0],
+      [24, 0],
+    ]);
     expect(state.progress.status).toBe('on_route');
     expect(getStateProgressM(state)).toBeLessThan(10);
   });
@@ -57,15 +44,12 @@ describe('field cases', () => {
   });
 
   test('progress follows a hiker who leaves and rejoins further on', () => {
-    const { state } = replayFixes(
-      SQUARE,
-      walkOffsets([
-        [0, 0],
-        [0, 250],
-        [500, 250],
-        [500, 150],
-      ]),
-    );
+    const { state } = replayWalk(SQUARE, [
+      [0, 0],
+      [0, 250],
+      [500, 250],
+      [500, 150],
+    ]);
     expect(state.progress.status).toBe('on_route');
     expect(getStateProgressM(state)).toBeCloseTo(1350, -1);
   });
@@ -128,39 +112,30 @@ describe('field cases', () => {
 
 describe('direction', () => {
   test('joining a route at its far end follows it backwards', () => {
-    const { state } = replayFixes(
-      LINE,
-      walkOffsets([
-        [2000, 0],
-        [1950, 0],
-      ]),
-    );
+    const { state } = replayWalk(LINE, [
+      [2000, 0],
+      [1950, 0],
+    ]);
     expect(getStateProgressM(state)).toBeCloseTo(50, 0);
     expect(state.session.originDistanceM).toBe(state.route.lengthM);
   });
 
   test('turning round is announced once, and progress follows', () => {
-    const { state, events } = replayFixes(
-      LINE,
-      walkOffsets([
-        [0, 0],
-        [600, 0],
-        [300, 0],
-      ]),
-    );
+    const { state, events } = replayWalk(LINE, [
+      [0, 0],
+      [600, 0],
+      [300, 0],
+    ]);
     expect(events).toEqual(['direction_change']);
     expect(getStateProgressM(state)).toBeCloseTo(1700, -1);
   });
 
   test("reversing at a loop's start keeps the whole loop", () => {
     const reversed = reverseDirection(
-      replayFixes(
-        SQUARE,
-        walkOffsets([
-          [0, 0],
-          [0, 1],
-        ]),
-      ).state,
+      replayWalk(SQUARE, [
+        [0, 0],
+        [0, 1],
+      ]).state,
     );
     expect(getRoutePosition(reversed.route, reversed.progress).isReversed).toBe(true);
     expect(getStateProgressM(reversed)).toBeLessThan(10);
@@ -179,13 +154,10 @@ describe('direction', () => {
 
 test('walking to the route raises no alert', () => {
   expect(
-    replayFixes(
-      LINE,
-      walkOffsets([
-        [0, 600],
-        [0, 100],
-      ]),
-    ).events,
+    replayWalk(LINE, [
+      [0, 600],
+      [0, 100],
+    ]).events,
   ).toEqual([]);
 });
 
@@ -198,12 +170,12 @@ test('inaccurate fixes raise no alert', () => {
 });
 
 test('a route of no length has a progress that can be stored', () => {
-  const { state } = replayFixes(
+  const { state } = replayWalk(
     [LINE[0], LINE[0]],
-    walkOffsets([
+    [
       [0, 0],
       [0, 20],
-    ]),
+    ],
   );
   expect(progressSchema.parse(state.progress).hypotheses).not.toEqual([]);
 });
