@@ -4,7 +4,7 @@ import { useHasPass } from '@/components/pass/useHasPass';
 import { WakeLock } from '@/components/ui/WakeLock';
 import type { FollowState } from '@/lib/follow/followState';
 import { useIsForeground } from '@/lib/stores/deviceStore';
-import { followStore, selectIsFollowing } from '@/lib/stores/followStore';
+import { followStore, selectActiveWalk } from '@/lib/stores/followStore';
 import { locationStore } from '@/lib/stores/locationStore';
 import { notificationStore } from '@/lib/stores/notificationStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -19,9 +19,7 @@ import { TURNAROUND_NOTIFICATION_ID, useTurnaroundReminder } from './useTurnarou
 
 /** Follows the hiker on every screen. Mounted once, at the root. */
 export function FollowMonitor(): ReactElement | null {
-  const current = useAppStore(followStore, (state) =>
-    selectIsFollowing(state) ? state.current : null,
-  );
+  const current = useAppStore(followStore, selectActiveWalk);
   const isHydrated = useAppStore(followStore, (state) => state.isHydrated);
   const cancelNotification = useAppStore(notificationStore, (state) => state.cancelNotification);
   const stopExpiredWalk = useAppStore(followStore, (state) => state.stopExpiredWalk);

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useShowSheet } from '@/components/ui/useShowSheet';
 import { useServices } from '@/lib/services/ServicesContext';
-import { followStore, selectIsFollowing } from '@/lib/stores/followStore';
+import { followStore, selectActiveWalk } from '@/lib/stores/followStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 
 import { TURNAROUND_NOTIFICATION_ID } from './useTurnaroundReminder';
@@ -17,7 +17,7 @@ export function useReminderPress(): void {
     // A press that launched the app is reported on subscribing, so the walk must load first.
     if (!isHydrated) return undefined;
     return services.notifications.onPress((id) => {
-      const isFollowing = selectIsFollowing(followStore.getStore(services).getState());
+      const isFollowing = selectActiveWalk(followStore.getStore(services).getState()) !== null;
       if (id === TURNAROUND_NOTIFICATION_ID && isFollowing) showSheet({ type: 'follow' });
     });
   }, [isHydrated, services, showSheet]);

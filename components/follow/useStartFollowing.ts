@@ -5,16 +5,17 @@ import { useRequirePass } from '@/components/pass/useRequirePass';
 import { useShowSheet } from '@/components/ui/useShowSheet';
 import type { FollowRequest } from '@/lib/follow/followState';
 import { useServices } from '@/lib/services/ServicesContext';
-import { followStore, selectIsFollowing } from '@/lib/stores/followStore';
+import { followStore, selectActiveWalk } from '@/lib/stores/followStore';
 import { notificationStore } from '@/lib/stores/notificationStore';
-import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
+
+import { useShowStoppedToast } from './useShowStoppedToast';
 
 /** Returns a function that starts to follow a path. Replacing another walk can be undone. */
 export function useStartFollowing(): (request: FollowRequest) => void {
   const { t } = useTranslation('follow');
   const store = followStore.getStore(useServices());
-  const showToast = useAppStore(toastStore, (state) => state.showToast);
+  const showStoppedToast = useShowStoppedToast();
   const requirePass = useRequirePass();
   const requestLocation = useRequestLocation();
   const requestNotifications = useAppStore(notificationStore, (state) => state.requestPermission);
@@ -33,16 +34,13 @@ export function useStartFollowing(): (request: FollowRequest) => void {
   return (request) =>
     requirePass(() => {
       const state = store.getState();
-      const replaced = selectIsFollowing(state) ? state.current : null;
+      const replacedState = selectActiveWalk(state);
       // Following the current trail again would forget the progress and where the walk began.
       const isSameTrail =
-        request.trailId !== undefined && request.trailId === replaced?.session.trailId;
-      if (!isSameTrail) state.startFollowing(request);
-      if (!isSameTrail && replaced) {
-        showToast({
-          message: t('stopped', { name: replaced.session.name }),
-          action: { label: t('undo'), onPress: () => state.resumeFollowing(replaced) },
-        });
+        request.trailId !== undefined && request.trailId === replacedState?.session.trailId;
+      if (!isSameTrail) {
+        state.startFollowing(request);
+        if (replacedState) showStoppedToast(replacedState);
       }
       showSheet({ type: 'follow' });
       void requestPermissions();

@@ -95,7 +95,7 @@ export const followStore = defineStore<FollowStoreState>((set, get, services) =>
   };
 });
 
-/** True from the start of a walk until the hiker arrives or ends it. */
-export function selectIsFollowing({ current }: FollowStoreState): boolean {
-  return current !== null && current.progress.status !== 'arrived';
+/** Returns the walk from its start until the hiker arrives or ends it, and otherwise null. */
+export function selectActiveWalk({ current }: FollowStoreState): FollowState | null {
+  return current?.progress.status === 'arrived' ? null : current;
 }

@@ -47,6 +47,14 @@ test('the direction can be reversed', async () => {
   expect(screen.getByText(/clockwise/i).props.children).not.toBe(direction);
 });
 
+test('replacing the walk with another trail can be undone', async () => {
+  const app = await startWalk();
+  await app.openSheet({ type: 'trail', trailId: 'korpinkierros' });
+  await pressButton('Follow');
+  await pressButton('Undo');
+  expect(screen.getByRole('heading', { name: 'Haukankierros' })).toBeOnTheScreen();
+});
+
 test('a sustained wrong turn plays one haptic and shows the way back', async () => {
   await leaveRoute(await startWalk());
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
