@@ -17,7 +17,7 @@ export function useFollowCamera(
   { route, progress }: FollowState,
   { wayToRoute }: Guidance,
 ): CameraTarget | null {
-  const locate = useAppStore(locateStore, (state) => state.locate);
+  const locateUser = useAppStore(locateStore, (state) => state.locateUser);
   const hasPosition = useFollowPosition() !== null;
   const isOnRoute = progress.status === 'on_route';
   const [framedWay, setFramedWay] = useState(wayToRoute);
@@ -29,8 +29,8 @@ export function useFollowCamera(
   const isTracking = isOnRoute && hasHadPosition;
 
   useEffect(() => {
-    if (isTracking) locate();
-  }, [isTracking, locate]);
+    if (isTracking) locateUser();
+  }, [isTracking, locateUser]);
 
   return useMemo(
     () =>

@@ -18,13 +18,13 @@ export function LocateButton(): ReactElement {
   const requestLocation = useRequestLocation();
   const isDenied = useAppStore(locationStore, (state) => state.access?.permission === 'denied');
   const isTracking = useAppStore(mapStore, (state) => state.isTrackingLocation);
-  const locate = useAppStore(locateStore, (state) => state.locate);
+  const locateUser = useAppStore(locateStore, (state) => state.locateUser);
 
   function handlePress(): void {
     playSelectionHaptic();
     // A pass would not help while the permission is denied, so the prompt comes first.
-    if (isDenied) locate();
-    else requirePass(() => void requestLocation().then(locate));
+    if (isDenied) locateUser();
+    else requirePass(() => void requestLocation().then(locateUser));
   }
 
   return (

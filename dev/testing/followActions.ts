@@ -29,7 +29,7 @@ export async function startWalk(
   return app;
 }
 
-/** Walks to `distanceM` along the trail with the phone in a pocket for `minutes`. */
+/** Walks to `distanceM` along the trail with the app in the background for `minutes`. */
 export async function walkTo(app: App, distanceM: number, minutes = 20): Promise<void> {
   await setForeground(app, false);
   jest.setSystemTime(Date.now() + minutes * 60_000);

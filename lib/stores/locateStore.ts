@@ -15,7 +15,7 @@ interface LocateState {
   /** True while the map explains why locate-me has no current position to show. */
   isNoticeVisible: boolean;
   /** Centres the camera on the current or next fix, and tracks the fixes after it. */
-  locate(): void;
+  locateUser(): void;
   dismissNotice(): void;
 }
 
@@ -45,7 +45,7 @@ export const locateStore = defineStore<LocateState>((set, get, services) => {
 
   return {
     isNoticeVisible: false,
-    locate() {
+    locateUser() {
       const state = location.getState();
       set({ isNoticeVisible: selectLocationStatus(state) !== 'ready' });
       map.getState().setAwaitingLocation(true);

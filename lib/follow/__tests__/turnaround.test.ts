@@ -53,7 +53,7 @@ describe('the turnaround time', () => {
     expect(minutes).toBeLessThanOrEqual(60);
   });
 
-  test('holds for a hiker who walks on around Korpinkierros with the phone in a pocket', async () => {
+  test('holds for a hiker who walks on around Korpinkierros with the app in the background', async () => {
     const { plan, getTurnaroundAt } = await planWalk(engine, geometry);
     const fixes = simulateWalk(geometry, { intervalS: 60 });
     fc.assert(

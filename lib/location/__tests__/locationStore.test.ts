@@ -95,7 +95,7 @@ describe('locate-me', () => {
   it('centres on the first fix when it arrives', async () => {
     services.location.controls.setState({ position: null });
     await startUpdates();
-    getLocateState().locate();
+    getLocateState().locateUser();
     const { lat, lon } = getCoordinate(0, 0);
     services.location.controls.setState({ position: { lat, lon } });
     expect(getMapState().cameraTarget).toMatchObject({ center: { lat, lon } });
@@ -104,7 +104,7 @@ describe('locate-me', () => {
   it('leaves the camera on what the hiker opened while it waited', async () => {
     services.location.controls.setState({ position: null });
     await startUpdates();
-    getLocateState().locate();
+    getLocateState().locateUser();
     const cameraTarget = { type: 'center', center: getCoordinate(900, 0) } as const;
     getMapState().moveCamera(cameraTarget);
     services.location.controls.setState({ position: getCoordinate(0, 0) });
@@ -114,7 +114,7 @@ describe('locate-me', () => {
   it('does not move the camera off the map', async () => {
     services.location.controls.setState({ position: HELSINKI_CENTRE });
     await startUpdates();
-    getLocateState().locate();
+    getLocateState().locateUser();
     expect(getMapState().cameraTarget).toBeNull();
   });
 });
