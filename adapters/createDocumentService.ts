@@ -17,7 +17,7 @@ export function createDocumentService(): DocumentService {
         // An Android document provider may omit the picker's `size`; the copy always has one.
         sizeBytes: cachedCopy.size,
         readText: () => cachedCopy.text(),
-        release() {
+        deleteCopy() {
           if (cachedCopy.exists) cachedCopy.delete();
         },
       };

@@ -39,7 +39,7 @@ export function createFakeDocuments(): FakeDocuments {
           if (text === null) throw new Error(`Reading "${name}" failed: nextFile.text is null`);
           return text;
         },
-        release: () =>
+        deleteCopy: () =>
           controls.setState(({ releaseCount }) => ({ releaseCount: releaseCount + 1 })),
       };
     },

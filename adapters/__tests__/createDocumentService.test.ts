@@ -40,7 +40,7 @@ test('a picked file has its own name, and the size and text of the copy', async 
 
 test('releasing a picked file deletes the copy', async () => {
   const { file, document } = await pickCachedFile('<gpx/>');
-  document.release();
+  document.deleteCopy();
   expect(file.exists).toBe(false);
 });
 

@@ -87,11 +87,11 @@ export function useGpxImport(): GpxImport {
   async function pickFile(pickerSignal: AbortSignal): Promise<void> {
     setState({ status: 'picking' });
     const document = await documents.pickDocument();
-    if (pickerSignal.aborted) return document?.release();
+    if (pickerSignal.aborted) return document?.deleteCopy();
     if (!document) return setState({ status: 'idle' });
     await runOperation(document.name, async (signal) => {
       const file = await readGpxFile(document, startStep('reading', document.name, signal)).finally(
-        document.release,
+        document.deleteCopy,
       );
       if (file.tracks.length > 1) setState({ status: 'choosing', file });
       else await openTrack(file, file.tracks[0] ?? null, signal);

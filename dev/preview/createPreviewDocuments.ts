@@ -13,7 +13,7 @@ function openFileDialog(): Promise<PickedDocument | null> {
         name: file.name,
         sizeBytes: file.size,
         readText: () => file.text(),
-        release: () => input.remove(),
+        deleteCopy: () => input.remove(),
       });
     });
     input.click();

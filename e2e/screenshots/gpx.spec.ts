@@ -29,7 +29,7 @@ test('importing GPX', async ({ app, page }) => {
         name: 'Nuuksio 2027-05-15.gpx',
         sizeBytes: 1,
         readText: () => new Promise(() => {}),
-        release() {},
+        deleteCopy() {},
       };
     };
   });

@@ -4,7 +4,7 @@ export interface PickedDocument {
   sizeBytes: number;
   readText(): Promise<string>;
   /** Deletes the app's temporary copy of the file. */
-  release(): void;
+  deleteCopy(): void;
 }
 
 export interface TextDocument {

@@ -131,7 +131,7 @@ describe('import', () => {
       name: 'walk.gpx',
       sizeBytes: 1,
       readText: () => text,
-      release() {},
+      deleteCopy() {},
     });
     await pressButton('Choose a file');
     await pressButton('Cancel');

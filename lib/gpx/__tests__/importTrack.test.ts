@@ -22,7 +22,12 @@ const trail = findTrail(park, 'haukankierros')!;
 const emptyEngine: RoutingEngine = { ...engine, snapToNetwork: () => null };
 
 function readText(text: string, sizeBytes = text.length) {
-  return readGpxFile({ name: 'Sunday.GPX', sizeBytes, readText: async () => text, release() {} });
+  return readGpxFile({
+    name: 'Sunday.GPX',
+    sizeBytes,
+    readText: async () => text,
+    deleteCopy() {},
+  });
 }
 
 async function importSegments(segments: GpxPoint[][], routingEngine = engine) {
