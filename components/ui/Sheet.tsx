@@ -25,6 +25,7 @@ import { Dock } from './Dock';
 import { FULL_INDEX, getSheetStops, HALF_INDEX, PEEK_INDEX } from './getSheetStops';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useLayoutHeight } from './useLayoutHeight';
+import { useReportSheetLayout } from './useReportSheetLayout';
 import { useSheetMapEffects } from './useSheetMapEffects';
 
 export interface SheetHandle {
@@ -93,6 +94,7 @@ export function Sheet({
     // The full stop hides the map, so the camera keeps the framing of the half stop.
     coveredHeight: stops[Math.min(stopIndex, HALF_INDEX)],
   });
+  useReportSheetLayout({ height: stops[stopIndex], dockHeight }, isFocused);
 
   useImperativeHandle(ref, () => ({
     collapse() {

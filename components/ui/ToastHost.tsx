@@ -1,21 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { SPACING } from '@/lib/theme/layout';
+import { getToastOffset } from '@/lib/toasts/getToastOffset';
+import { sheetLayoutStore } from '@/lib/toasts/sheetLayoutStore';
 
 import { ToastView } from './ToastView';
-
-/** Clears the tab bar and a docked action row. */
-const BOTTOM_OFFSET = 80;
+import { useLayoutHeight } from './useLayoutHeight';
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const toasts = useAppStore(toastStore, (state) => state.toasts);
+  const sheetLayout = useAppStore(sheetLayoutStore, (state) => state.sheetLayout);
+  const { height: screenHeight } = useSafeAreaFrame();
+  const [toastHeight, handleLayout] = useLayoutHeight();
+  const bottom = getToastOffset({ screenHeight, insets, toastHeight, sheetLayout });
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View onLayout={handleLayout} style={[styles.host, { bottom }]}>
       {toasts.map((toast) => (
         <ToastView key={toast.id} toast={toast} />
       ))}
@@ -26,8 +30,8 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: SPACING.md,
+    right: SPACING.md,
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },

@@ -50,8 +50,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  // A message that does not fit beside the action takes the full width, and the action wraps below.
-  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  // An action that leaves the message less than `flexBasis` wraps below it.
+  message: { flexGrow: 1, flexBasis: '60%', paddingHorizontal: SPACING.lg, paddingVertical: 15 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
