@@ -34,19 +34,17 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
             aria-label={value === null ? label : `${label}: ${value}`}
             style={[styles.stat, { paddingLeft: indent }]}
           >
-            <View style={styles.figure}>
-              {value === null ? (
-                <BlurredFigure />
-              ) : (
-                <AppText variant="figure" style={isNarrow && styles.narrowFigure}>
-                  {value.split(UNIT_PATTERN).map((part, index) => (
-                    <Text key={index} style={index % 2 === 1 && styles.unit}>
-                      {part}
-                    </Text>
-                  ))}
-                </AppText>
-              )}
-            </View>
+            {value === null ? (
+              <BlurredFigure />
+            ) : (
+              <AppText variant="figure" style={isNarrow && styles.narrowFigure}>
+                {value.split(UNIT_PATTERN).map((part, index) => (
+                  <Text key={index} style={index % 2 === 1 && styles.unit}>
+                    {part}
+                  </Text>
+                ))}
+              </AppText>
+            )}
             <AppText
               variant="caption"
               color="textMuted"
@@ -68,12 +66,12 @@ const useStyles = createThemedStyles((colors) => ({
   stat: {
     flexGrow: 1,
     maxWidth: '100%',
+    // A unit can make its figure's line taller, so the labels align at the bottom.
+    justifyContent: 'space-between',
     paddingRight: 2,
     borderLeftWidth: DIVIDER_WIDTH,
     borderLeftColor: colors.border,
   },
-  // A unit can make its line slightly taller; the shared height keeps the labels level.
-  figure: { minHeight: 34 },
   unit: { fontSize: 16, color: colors.textSecondary },
   narrowFigure: { fontSize: 23 },
   narrowLabel: { fontSize: 11 },
