@@ -4,13 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
-import { createThemedStyles } from '@/components/ui/createThemedStyles';
-import { Touchable } from '@/components/ui/Touchable';
+import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/lib/services/ServicesContext';
 import { mapStore } from '@/lib/stores/mapStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { viewportStore } from '@/lib/stores/viewportStore';
-import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
 
 /** The height that the compass needs above the map's other buttons. */
@@ -19,8 +17,6 @@ const MIN_FREE_HEIGHT = 380;
 /** Points north, and turns the map north up when pressed. On a small map it shows only off north. */
 export function Compass(): ReactElement | null {
   const { t } = useTranslation('legend');
-  const styles = useStyles();
-  const { colors } = useTheme();
   const services = useServices();
   const { height } = useSafeAreaFrame();
   const hasRoom = useAppStore(
@@ -40,26 +36,24 @@ export function Compass(): ReactElement | null {
 
   if (!hasRoom && bearingDeg === 0 && !isTilted) return null;
   return (
-    <Touchable aria-label={t('compass')} onPress={resetOrientation} style={styles.button}>
-      <View style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
-        <Svg width={28} height={28} viewBox="-14 -14 28 28">
-          <Path d="M0 -13 L5 0 H-5 Z" fill={colors.accentFill} />
-          <Path d="M0 13 L5 0 H-5 Z" fill={colors.textMuted} opacity={0.55} />
-          <Path d="M-2 0 a2 2 0 1 0 4 0 a2 2 0 1 0 -4 0" fill={colors.surface} />
-        </Svg>
-      </View>
-    </Touchable>
+    <IconButton
+      variant="floating"
+      icon={<Needle bearingDeg={bearingDeg} />}
+      label={t('compass')}
+      onPress={resetOrientation}
+    />
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    borderRadius: RADIUS.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
-  },
-}));
+function Needle({ bearingDeg }: { bearingDeg: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
+      <Svg width={28} height={28} viewBox="-14 -14 28 28">
+        <Path d="M0 -13 L5 0 H-5 Z" fill={colors.accentFill} />
+        <Path d="M0 13 L5 0 H-5 Z" fill={colors.textMuted} opacity={0.55} />
+        <Path d="M-2 0 a2 2 0 1 0 4 0 a2 2 0 1 0 -4 0" fill={colors.surface} />
+      </Svg>
+    </View>
+  );
+}

@@ -30,7 +30,7 @@ export function MapOrnaments(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  compass: { position: 'absolute', right: SPACING.md + 2 },
+  compass: { position: 'absolute', right: SPACING.md },
   footer: {
     position: 'absolute',
     left: SPACING.md,

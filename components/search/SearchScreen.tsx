@@ -1,12 +1,10 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Divider } from '@/components/ui/Divider';
-import { IconButton } from '@/components/ui/IconButton';
-import { navigateBack } from '@/components/ui/navigation';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SearchField } from '@/components/ui/SearchField';
 import { usePark } from '@/components/ui/usePark';
 import { useShowSheet } from '@/components/ui/useShowSheet';
@@ -24,7 +22,6 @@ const WINDOW_SIZE = 3;
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { trails } = usePark();
   const searchIndex = useSearchIndex();
@@ -54,18 +51,16 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
-        <IconButton icon="chevron-back" label={t('back')} onPress={navigateBack} />
-        <View style={styles.field}>
-          <SearchField
-            autoFocus
-            label={t('searchPlaceholder')}
-            value={text}
-            onChangeText={changeText}
-          />
-        </View>
-      </View>
+    <ScreenFrame
+      header={
+        <SearchField
+          autoFocus
+          label={t('searchPlaceholder')}
+          value={text}
+          onChangeText={changeText}
+        />
+      }
+    >
       <FlatList
         ref={listRef}
         data={records}
@@ -80,19 +75,8 @@ export function SearchScreen(): ReactElement {
         windowSize={WINDOW_SIZE}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       />
-    </KeyboardAvoidingView>
+    </ScreenFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  header: {
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  field: { flex: 1 },
-  content: { paddingHorizontal: SPACING.lg },
-}));
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.lg } });

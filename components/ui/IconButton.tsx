@@ -9,7 +9,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
-  icon: IconName;
+  /** A glyph's name, or a drawing, which `color` does not affect. */
+  icon: IconName | ReactElement;
   /** The accessibility label. */
   label: string;
   onPress(): void;
@@ -39,7 +40,11 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant], isDisabled && styles.disabled]}
     >
-      <Icon name={icon} color={colors[isSelected ? 'accentText' : color]} size={21} />
+      {typeof icon === 'string' ? (
+        <Icon name={icon} color={colors[isSelected ? 'accentText' : color]} size={21} />
+      ) : (
+        icon
+      )}
     </Touchable>
   );
 }

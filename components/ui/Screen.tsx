@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/layout';
 
 import { AppText } from './AppText';
-import { createThemedStyles } from './createThemedStyles';
 import { Dock } from './Dock';
-import { IconButton } from './IconButton';
-import { navigateBack } from './navigation';
+import { ScreenFrame } from './ScreenFrame';
 
 interface ScreenProps {
   title: string;
@@ -26,28 +23,23 @@ export function Screen({
   title,
   children,
   actions,
-  onBack = navigateBack,
+  onBack,
   isScrollable = true,
 }: ScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = SPACING.xl + (actions ? 0 : insets.bottom);
   // The keyboard covers the home bar, so the dock needs no room for it then.
   const homeBarPadding = actions ? Math.max(insets.bottom - SPACING.lg, 0) : 0;
   return (
-    // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-homeBarPadding}
-      style={styles.screen}
-    >
-      <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
-        <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />
-        <AppText role="heading" variant="title" style={styles.title}>
+    <ScreenFrame
+      header={
+        <AppText role="heading" variant="title">
           {title}
         </AppText>
-      </View>
+      }
+      onBack={onBack}
+      keyboardVerticalOffset={-homeBarPadding}
+    >
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -59,20 +51,11 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       )}
       {actions && <Dock>{actions}</Dock>}
-    </KeyboardAvoidingView>
+    </ScreenFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  header: {
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-  },
-  title: { flex: 1 },
+const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.xl },
-}));
+});
