@@ -28,11 +28,12 @@ export interface TrailStyleOptions {
 
 export const PRESSABLE_TRAIL_LAYER_IDS = ['unmarked-trails', 'marked-trails'];
 
-/** The width of a lone marked trail, by zoom. */
-const TRAIL_WIDTHS = [
-  [10, 1.8],
-  [12.5, 3],
-  [17, 5.5],
+/** By zoom: the width of a lone marked trail, and the casing that shows between trails on one path. */
+const LANE_SIZES = [
+  { zoom: 10, width: 1.8, gap: 0 },
+  { zoom: 12.5, width: 3, gap: 0.6 },
+  { zoom: 14, width: 3.8, gap: 1 },
+  { zoom: 17, width: 5.5, gap: 1.2 },
 ];
 export const SELECTED_WIDTH = interpolateZoom([10, 3.5], [13, 5], [17, 7]);
 export const SELECTED_CASING_WIDTH = interpolateZoom([10, 6], [13, 8.5], [17, 11]);
@@ -40,12 +41,23 @@ const FADED_OPACITY = 0.38;
 /** In pixels. Text follows a line this much simpler than the trail, or no label would fit a bend. */
 const LABEL_LINE_TOLERANCE = 14;
 
-/** Multiplies the feature's property `name` by the zoom's trail width, and adds `extraWidth`. */
-function scaleByTrailWidth(name: 'width' | 'offset', extraWidth = 0): ExpressionSpecification {
+/** Multiplies the feature's `width` by the zoom's trail width, and adds `extraWidth`. */
+function createLaneWidth(extraWidth = 0): ExpressionSpecification {
   return interpolateZoom(
-    ...TRAIL_WIDTHS.map(([zoom, width]): ZoomStop => [
+    ...LANE_SIZES.map(({ zoom, width }): ZoomStop => [
       zoom,
-      ['+', ['*', ['get', name], width], extraWidth],
+      ['+', ['*', ['get', 'width'], width], extraWidth],
+    ]),
+  );
+}
+
+/** Spreads the lanes of a shared path apart by the zoom's gap, so that their colours do not blend. */
+function createLaneOffset(): ExpressionSpecification {
+  const laneIndex: ExpressionSpecification = ['/', ['get', 'offset'], ['get', 'width']];
+  return interpolateZoom(
+    ...LANE_SIZES.map(({ zoom, width, gap }): ZoomStop => [
+      zoom,
+      ['+', ['*', ['get', 'offset'], width], ['*', laneIndex, gap]],
     ]),
   );
 }
@@ -87,7 +99,7 @@ function buildLaneLayers(
 ): MapLayer[] {
   const layer = { slot: 'trails', type: 'line', layout: ROUND_LINE } as const;
   const paint = {
-    'line-offset': scaleByTrailWidth('offset'),
+    'line-offset': createLaneOffset(),
     'line-opacity': isFaded ? FADED_OPACITY : 1,
   };
   return [
@@ -97,13 +109,13 @@ function buildLaneLayers(
       paint: {
         ...paint,
         'line-color': palette.trailCasing,
-        'line-width': scaleByTrailWidth('width', 2.2),
+        'line-width': createLaneWidth(2.2),
       },
     },
     {
       ...layer,
       id: 'marked-trails',
-      paint: { ...paint, 'line-color': color, 'line-width': scaleByTrailWidth('width') },
+      paint: { ...paint, 'line-color': color, 'line-width': createLaneWidth() },
     },
   ];
 }
