@@ -34,7 +34,13 @@ export function useFollowCamera(
 
   return useMemo(
     () =>
-      isTracking ? null : { type: 'bounds', bounds: getBounds(framedWay?.path ?? route.path) },
+      isTracking
+        ? null
+        : {
+            type: 'bounds',
+            bounds: getBounds(framedWay?.path ?? route.path),
+            hasEdgeMarkers: true,
+          },
     [route, framedWay, isTracking],
   );
 }

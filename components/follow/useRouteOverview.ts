@@ -12,7 +12,7 @@ export function useRouteOverview({ path }: FollowedRoute): {
   return useMemo(
     () => ({
       overlay: { routeLines: [path] },
-      cameraTarget: { type: 'bounds', bounds: getBounds(path) },
+      cameraTarget: { type: 'bounds', bounds: getBounds(path), hasEdgeMarkers: true },
     }),
     [path],
   );

@@ -21,5 +21,9 @@ export function getDestinationCameraTarget(
   }
   const { position, remaining } = directions;
   const path = remaining.status === 'ok' ? remaining.route.geometry : [];
-  return { type: 'bounds', bounds: getBounds([position, destination, ...path]) };
+  return {
+    type: 'bounds',
+    bounds: getBounds([position, destination, ...path]),
+    hasEdgeMarkers: true,
+  };
 }

@@ -1,4 +1,3 @@
-import type { Bounds } from '@/lib/geo/types';
 import type { CameraMove, MapViewport } from '@/lib/services/MapView';
 
 import { CAMERA_OPTIONS } from './cameraOptions';
@@ -12,9 +11,13 @@ export interface MapLayout {
   sheetHeight: number;
 }
 
+type BoundsTarget = Extract<CameraTarget, { type: 'bounds' }>;
+
 const DEFAULT_DURATION_MS = 600;
 /** Room for a pin or a POI's disc at the edge of framed bounds. */
 const FRAME_MARGIN = 32;
+/** Room for half of a POI's name, and for its disc beside the compass and the locate button. */
+const MARKER_SIDE_MARGIN = 80;
 /** Framed bounds stay above the scale bar and the credit, which are this much higher than the margin. */
 const ORNAMENT_HEIGHT = 24;
 /** A short route is framed with its surroundings. */
@@ -28,10 +31,15 @@ function getPadding({ size, topBarHeight, sheetHeight }: MapLayout): EdgeInsets 
   return { top: Math.min(topBarHeight, maxPadding - bottom), right: 0, bottom, left: 0 };
 }
 
-function frameBounds(bounds: Bounds, size: Size, padding: EdgeInsets): MapViewport {
+function frameBounds(
+  { bounds, hasEdgeMarkers }: BoundsTarget,
+  size: Size,
+  padding: EdgeInsets,
+): MapViewport {
   const rect = projectBounds(bounds);
+  const sideMargin = hasEdgeMarkers ? MARKER_SIDE_MARGIN : FRAME_MARGIN;
   const zoom = getFittingZoom(rect, {
-    width: Math.max(size.width - 2 * FRAME_MARGIN, 1),
+    width: Math.max(size.width - 2 * sideMargin, 1),
     height: Math.max(size.height - padding.top - padding.bottom - 2 * FRAME_MARGIN, 1),
   });
   return {
@@ -51,7 +59,7 @@ export function createCameraMove(
   const ornamentHeight = target.type === 'bounds' ? ORNAMENT_HEIGHT : 0;
   const padding = getPadding({ ...layout, sheetHeight: layout.sheetHeight + ornamentHeight });
   const { center, zoom, bearingDeg, pitchDeg } =
-    target.type === 'bounds' ? frameBounds(target.bounds, layout.size, padding) : target;
+    target.type === 'bounds' ? frameBounds(target, layout.size, padding) : target;
   const { durationMs = DEFAULT_DURATION_MS, easing = 'ease' } =
     target.type === 'center' ? target : {};
   return {

@@ -51,7 +51,12 @@ export interface EdgeInsets {
 
 /** A camera move. Both kinds apply to the part of the map that sheets and bars leave free. */
 export type CameraTarget =
-  | { type: 'bounds'; bounds: Bounds }
+  | {
+      type: 'bounds';
+      bounds: Bounds;
+      /** True if a destination or a pin can lie on the edge of `bounds`. Widens the side margins. */
+      hasEdgeMarkers?: boolean;
+    }
   | {
       type: 'center';
       center: LatLon;

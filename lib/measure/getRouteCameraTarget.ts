@@ -13,5 +13,5 @@ export function getRouteCameraTarget(
   if (waypoints.length === 0) return null;
   if (waypoints.length === 1 || route?.distanceM === 0)
     return { type: 'center', center: waypoints[0] };
-  return { type: 'bounds', bounds: getBounds(route?.geometry ?? waypoints) };
+  return { type: 'bounds', bounds: getBounds(route?.geometry ?? waypoints), hasEdgeMarkers: true };
 }

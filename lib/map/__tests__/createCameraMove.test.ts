@@ -40,6 +40,19 @@ describe('createCameraMove', () => {
     );
   });
 
+  test('keeps edge markers clear of the buttons at the side', () => {
+    const ends = [
+      { lat: 60.31, lon: 24.48 },
+      { lat: 60.31, lon: 24.56 },
+    ];
+    const move = createCameraMove(
+      { type: 'bounds', bounds: getBounds(ends), hasEdgeMarkers: true },
+      LAYOUT,
+      false,
+    );
+    expect(ends.map((end) => Math.round(toScreenPoint(end, move).x))).toEqual([80, 310]);
+  });
+
   test('frames a single position with its surroundings', () => {
     const move = createCameraMove(
       { type: 'bounds', bounds: getBounds([PARK_CENTER]) },
