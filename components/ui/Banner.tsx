@@ -12,6 +12,7 @@ import { IconButton } from './IconButton';
 import { getToneColors, type Tone } from './tones';
 import { Touchable } from './Touchable';
 import type { LabelledAction } from './types';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface BannerProps {
   icon: IconName;
@@ -45,10 +46,12 @@ export function Banner({
   const { colors } = useTheme();
   const toneColors = getToneColors(tone);
   const isNeutral = tone === 'neutral';
+  // Between an icon and a close button, a narrow screen wraps the text onto more of the map.
+  const isIconVisible = !(useIsNarrowScreen() && onDismiss);
   const label = [title, text].filter(Boolean).join('. ');
   const content = (
     <>
-      <Icon name={icon} color={colors[toneColors.text]} />
+      {isIconVisible && <Icon name={icon} color={colors[toneColors.text]} />}
       <View style={styles.texts}>
         {title ? (
           <AppText

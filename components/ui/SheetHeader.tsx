@@ -6,6 +6,7 @@ import { SHEET_GUTTER, SPACING } from '@/lib/theme/layout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export interface SheetHeaderProps {
   title: string;
@@ -23,6 +24,7 @@ export interface SheetHeaderProps {
 
 /** A longer title drops to a smaller size, so that long Finnish names wrap between words. */
 const MAX_LARGE_TITLE_LENGTH = 16;
+const MAX_NARROW_LARGE_TITLE_LENGTH = 13;
 
 export function SheetHeader({
   title,
@@ -34,6 +36,7 @@ export function SheetHeader({
   onMinimize,
 }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const maxLength = useIsNarrowScreen() ? MAX_NARROW_LARGE_TITLE_LENGTH : MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
@@ -46,7 +49,7 @@ export function SheetHeader({
           <AppText
             role="heading"
             variant="title"
-            style={title.length > MAX_LARGE_TITLE_LENGTH && styles.longTitle}
+            style={title.length > maxLength && styles.longTitle}
           >
             {title}
           </AppText>

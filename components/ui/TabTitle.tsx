@@ -9,27 +9,22 @@ import { AppText } from './AppText';
 export function TabTitle({ title, actions }: { title: string; actions?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <AppText variant="eyebrow" color="accentText">
-          {t('parkName')}
-        </AppText>
-        <AppText role="heading" variant="display">
+    <View style={styles.header}>
+      <AppText variant="eyebrow" color="accentText">
+        {t('parkName')}
+      </AppText>
+      <View style={styles.row}>
+        <AppText role="heading" variant="display" style={styles.title}>
           {title}
         </AppText>
+        {actions}
       </View>
-      {actions}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    paddingTop: SPACING.lg,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    gap: SPACING.sm,
-  },
-  texts: { flexGrow: 1, maxWidth: '100%' },
+  header: { paddingTop: SPACING.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });
