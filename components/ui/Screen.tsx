@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { SPACING } from '@/lib/theme/layout';
 import { AppText } from './AppText';
 import { Dock } from './Dock';
 import { ScreenFrame } from './ScreenFrame';
+import { useLayoutHeight } from './useLayoutHeight';
 
 interface ScreenProps {
   title: string;
@@ -27,9 +28,12 @@ export function Screen({
   isScrollable = true,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [viewportHeight, handleViewportLayout] = useLayoutHeight();
+  const [contentHeight, setContentHeight] = useState(0);
   const bottomPadding = SPACING.xl + (actions ? 0 : insets.bottom);
   // The keyboard covers the home bar, so the dock needs no room for it then.
   const homeBarPadding = actions ? Math.max(insets.bottom - SPACING.lg, 0) : 0;
+  const isClipped = viewportHeight > 0 && contentHeight - bottomPadding > viewportHeight;
   return (
     <ScreenFrame
       header={
@@ -43,6 +47,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          onLayout={handleViewportLayout}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
         >
           {children}
@@ -50,7 +56,7 @@ export function Screen({
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {actions && <Dock>{actions}</Dock>}
+      {actions && <Dock hasDivider={isClipped}>{actions}</Dock>}
     </ScreenFrame>
   );
 }

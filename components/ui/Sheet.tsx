@@ -22,7 +22,13 @@ import { FLOATING_SHADOW, RADIUS, SHEET_GUTTER, SPACING } from '@/lib/theme/layo
 
 import { createThemedStyles } from './createThemedStyles';
 import { Dock } from './Dock';
-import { FULL_INDEX, getSheetStops, HALF_INDEX, PEEK_INDEX } from './getSheetStops';
+import {
+  FULL_INDEX,
+  getSheetStops,
+  HALF_INDEX,
+  isContentClipped,
+  PEEK_INDEX,
+} from './getSheetStops';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useLayoutHeight } from './useLayoutHeight';
 import { useReportSheetLayout } from './useReportSheetLayout';
@@ -74,18 +80,18 @@ export function Sheet({
   const detailsHeight = details ? lastDetailsHeight : 0;
   const [dockHeight, handleDockLayout] = useLayoutHeight();
 
-  const stops = useMemo(
-    () =>
-      getSheetStops({
-        screenHeight,
-        topInset: insets.top,
-        headerHeight,
-        contentHeight,
-        detailsHeight,
-        dockHeight,
-      }),
+  const measurements = useMemo(
+    () => ({
+      screenHeight,
+      topInset: insets.top,
+      headerHeight,
+      contentHeight,
+      detailsHeight,
+      dockHeight,
+    }),
     [screenHeight, insets.top, headerHeight, contentHeight, detailsHeight, dockHeight],
   );
+  const stops = useMemo(() => getSheetStops(measurements), [measurements]);
   useSheetMapEffects({
     overlay,
     cameraTarget,
@@ -110,6 +116,7 @@ export function Sheet({
   }
 
   const isFull = stopIndex === FULL_INDEX;
+  const isClipped = isContentClipped(measurements, stopIndex);
   return (
     <View onLayout={handleContainerLayout} style={styles.container}>
       {!isHidden && (
@@ -156,7 +163,15 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       )}
-      <Dock onLayout={handleDockLayout} style={[styles.dock, !actions && styles.emptyDock]}>
+      <Dock
+        onLayout={handleDockLayout}
+        hasDivider={isClipped && Boolean(actions)}
+        style={[
+          styles.dock,
+          !actions && styles.emptyDock,
+          !actions && isClipped && styles.transparentDock,
+        ]}
+      >
         {actions}
       </Dock>
     </View>
@@ -195,4 +210,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   emptyDock: { paddingTop: 0 },
+  // A long list without actions runs to the screen's edge, under the home bar.
+  transparentDock: { backgroundColor: 'transparent', pointerEvents: 'none' },
 }));

@@ -39,3 +39,13 @@ export function getSheetStops({
   );
   return [peek, half, full];
 }
+
+/** Returns true if the stop at `stopIndex` shows only a part of its content. Peek shows none. */
+export function isContentClipped(measurements: SheetMeasurements, stopIndex: number): boolean {
+  if (stopIndex === PEEK_INDEX) return false;
+  const { headerHeight, contentHeight, detailsHeight, dockHeight } = measurements;
+  const bodyHeight = contentHeight + (stopIndex === FULL_INDEX ? detailsHeight : 0);
+  return (
+    Math.round(headerHeight + bodyHeight + dockHeight) > getSheetStops(measurements)[stopIndex]
+  );
+}

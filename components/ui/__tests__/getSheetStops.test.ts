@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { getSheetStops } from '../getSheetStops';
+import {
+  FULL_INDEX,
+  getSheetStops,
+  HALF_INDEX,
+  isContentClipped,
+  PEEK_INDEX,
+} from '../getSheetStops';
 
 const PHONE = {
   screenHeight: 800,
@@ -22,6 +28,16 @@ test('details count in the full stop only', () => {
   expect(getSheetStops({ ...PHONE, contentHeight: 150, detailsHeight: 200 })).toEqual([
     180, 330, 530,
   ]);
+});
+
+test.each([
+  ['short content at the half stop', 150, 900, HALF_INDEX, false],
+  ['long content at the half stop', 400, 0, HALF_INDEX, true],
+  ['long content at the peek stop', 400, 0, PEEK_INDEX, false],
+  ['short details at the full stop', 150, 200, FULL_INDEX, false],
+  ['long details at the full stop', 150, 900, FULL_INDEX, true],
+])('isContentClipped: %s', (_, contentHeight, detailsHeight, stopIndex, expected) => {
+  expect(isContentClipped({ ...PHONE, contentHeight, detailsHeight }, stopIndex)).toBe(expected);
 });
 
 test('the stops always increase', () => {
