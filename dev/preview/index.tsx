@@ -7,6 +7,7 @@ import { registerApp } from '@/registerApp';
 import { createFakeServices } from '../createFakeServices';
 import { persistFakeField } from '../persistFakeField';
 import { createFakeStorage } from '../storage.fake';
+import { applyTestFontScale } from './applyTestFontScale';
 import { createPreviewDocuments } from './createPreviewDocuments';
 import { createPreviewMapAssets } from './createPreviewMapAssets';
 import { exposeTestHandle } from './exposeTestHandle';
@@ -26,6 +27,7 @@ const services: Services = {
 void persistFakeField(fakes.billing.controls, 'ownership');
 void persistFakeField(fakes.offlinePacks.controls, 'packs');
 exposeTestHandle(fakes, services);
+applyTestFontScale();
 
 function Frame({ children }: PropsWithChildren): ReactElement {
   return <PreviewFrame fakes={fakes}>{children}</PreviewFrame>;

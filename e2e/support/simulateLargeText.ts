@@ -5,6 +5,7 @@
 export function simulateLargeText() {
   const FONT_SCALE = 2;
   const scaledElements = new WeakSet();
+  window.kaarnaFontScale = FONT_SCALE;
 
   function getFontScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
