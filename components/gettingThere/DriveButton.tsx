@@ -23,7 +23,13 @@ export function DriveButton({ parking }: { parking: Poi }): ReactElement {
   );
 }
 
-// Narrow enough that a long Finnish name beside it does not break inside a word.
 const styles = StyleSheet.create({
-  button: { minWidth: 68, maxWidth: '30%', paddingHorizontal: SPACING.xs },
+  button: {
+    minWidth: 68,
+    // Narrow enough that a long Finnish name beside it does not break inside a word.
+    maxWidth: '30%',
+    // Clears the row's divider where large text wraps the button onto its own line.
+    marginVertical: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
 });

@@ -7,6 +7,15 @@ test('getting there', async ({ app, page }) => {
   await app.setFake('network', { isOnline: true });
   await app.capture('getting-there');
 
+  await page
+    .getByRole('button', { name: `${app.translate('gettingThere:drive')}: ` })
+    .nth(2)
+    .scrollIntoViewIfNeeded();
+  await app.capture('getting-there-parking');
+  await app.setFake('network', { isOnline: false });
+  await app.capture('getting-there-parking-offline');
+  await app.setFake('network', { isOnline: true });
+
   await page.getByRole('button', { name: /^Högbacka.*245A/ }).scrollIntoViewIfNeeded();
   await app.capture('getting-there-stops');
 
