@@ -43,8 +43,10 @@ test('importing GPX', async ({ app, page }) => {
       simulateWalk(SHORTCUT_PATH, { intervalS: 5, noiseM: 3, elevationNoiseM: 3 }),
     ) + formatWatchTrack('Summer loop', geometry);
   await pickFile('gpx:chooseFile', 'Nuuksio.gpx', wrapGpx(WAYPOINT + tracks));
+  const trackButton = page.getByRole('button', { name: /Over the ice/ });
+  await trackButton.waitFor();
   await app.capture('gpx-04-choice');
-  await page.getByRole('button', { name: /Over the ice/ }).click();
+  await trackButton.click();
   await page.getByText(app.translate('gpx:eyebrow.draft')).waitFor();
   await app.capture('gpx-05-off-trail');
   await app.getButton('gpx:save').dispatchEvent('click');
