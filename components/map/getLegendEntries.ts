@@ -38,9 +38,9 @@ export function getLineEntries(palette: MapPalette, trailColors: string[]): Lege
       key: 'shared',
       groundColor,
       strokes: [
-        { color: trailCasing, width: 9 },
-        { color: firstColor, width: 3.2, offset: -1.7 },
-        { color: secondColor, width: 3.2, offset: 1.7 },
+        { color: trailCasing, width: 10 },
+        { color: firstColor, width: 3.2, offset: -2.1 },
+        { color: secondColor, width: 3.2, offset: 2.1 },
       ],
     },
     {
