@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -21,14 +21,14 @@ import { PassOffer } from './PassOffer';
 /** The hero takes the height that the text leaves, but always clears the close button. */
 const MIN_HERO_HEIGHT = 72;
 
-/** On a shorter screen the offer precedes the benefits, so that the trial and its terms show. */
+/** Below this height times the font scale, the offer precedes the benefits, so that it shows. */
 const MIN_TALL_SCREEN_HEIGHT = 740;
 
 export function PassScreen(): ReactElement {
   const { t } = useTranslation('pass');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isScreenShort = useIsShortScreen(MIN_TALL_SCREEN_HEIGHT);
+  const isScreenShort = useIsShortScreen(MIN_TALL_SCREEN_HEIGHT * PixelRatio.getFontScale());
   const entitlement = useAppStore(entitlementStore, (state) => state.entitlement);
   const [isScrolled, setIsScrolled] = useState(false);
 

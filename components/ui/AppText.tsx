@@ -10,7 +10,7 @@ interface AppTextProps extends TextProps {
   color?: keyof ThemeColors;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** Text that is already large scales less, as the platforms' own titles do. */
 const MAX_LARGE_FONT_SCALE = 1.3;
 const LARGE_FONT_SIZE = 22;

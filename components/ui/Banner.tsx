@@ -67,7 +67,9 @@ export function Banner({
             {text}
           </AppText>
         ) : null}
-        {action && <InlineAction action={action} tone={tone} />}
+        {action && (
+          <InlineAction action={action} tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+        )}
       </View>
       {onPress && !onDismiss && (
         <Icon name="chevron-forward" size={18} color={colors[toneColors.text]} />

@@ -56,7 +56,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     paddingHorizontal: 14,

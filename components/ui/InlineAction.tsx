@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { getToneColors, type Tone } from './tones';
 import { Touchable } from './Touchable';
 import type { LabelledAction } from './types';
@@ -12,14 +12,21 @@ import type { LabelledAction } from './types';
 export function InlineAction({
   action,
   tone,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
 }: {
   action: LabelledAction;
   tone: Tone;
+  maxFontSizeMultiplier?: number;
 }): ReactElement {
   const color = tone === 'neutral' ? 'accentText' : getToneColors(tone).text;
   return (
     <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-      <AppText variant="supportStrong" color={color} style={styles.label}>
+      <AppText
+        variant="supportStrong"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {action.label}
       </AppText>
     </Touchable>
@@ -28,6 +35,11 @@ export function InlineAction({
 
 const styles = StyleSheet.create({
   // The negative margins keep the touch target full size without a visible gap.
-  action: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.sm, justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
+    marginVertical: -SPACING.sm,
+    justifyContent: 'center',
+  },
   label: { textDecorationLine: 'underline' },
 });

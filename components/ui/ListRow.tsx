@@ -27,6 +27,8 @@ interface ListRowProps {
 
 /** With less room than this for the texts, at the system's font scale, `trailing` wraps below. */
 const MIN_BODY_WIDTH = 130;
+/** At a larger scale, long place names break inside a word. */
+const MAX_TITLE_FONT_SCALE = 1.8;
 
 export function ListRow({
   title,
@@ -52,7 +54,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="bodyMedium" color={isDisabled ? 'textMuted' : 'textPrimary'}>
+        <AppText
+          variant="bodyMedium"
+          color={isDisabled ? 'textMuted' : 'textPrimary'}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/layout';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -16,7 +17,7 @@ export function SearchButton({ isFloating = false }: { isFloating?: boolean }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowScreen();
+  const isCompact = useIsNarrowScreen() || PixelRatio.getFontScale() > 1;
   return (
     <Touchable
       aria-label={t('search')}
@@ -25,7 +26,7 @@ export function SearchButton({ isFloating = false }: { isFloating?: boolean }): 
     >
       <Icon name="search" color={colors.textSecondary} />
       <AppText color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
-        {t(isFloating && isNarrow ? 'searchShort' : 'searchPlaceholder')}
+        {t(isFloating && isCompact ? 'searchShort' : 'searchPlaceholder')}
       </AppText>
     </Touchable>
   );

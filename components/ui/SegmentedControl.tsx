@@ -16,6 +16,9 @@ interface SegmentedControlProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
+/** At a larger scale, four segments do not fit one row. */
+const MAX_FONT_SCALE = 1.4;
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -40,11 +43,15 @@ export function SegmentedControl<Value extends string | number>({
             }}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="supportStrong" color={textColor}>
+            <AppText
+              variant="supportStrong"
+              color={textColor}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {option.label}
             </AppText>
             {option.detail ? (
-              <AppText variant="caption" color={textColor}>
+              <AppText variant="caption" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {option.detail}
               </AppText>
             ) : null}

@@ -19,6 +19,9 @@ interface StateMessageProps {
   secondaryAction?: LabelledAction;
 }
 
+/** Keeps the title larger than the text under it at 200%. */
+const MAX_TITLE_FONT_SCALE = 1.7;
+
 /** The one layout for empty, offline, permission and error states. */
 export function StateMessage({
   icon,
@@ -33,7 +36,12 @@ export function StateMessage({
       <IconTile icon={icon} tone={tone} size={60} />
       <View style={styles.texts}>
         {title ? (
-          <AppText role="heading" variant="heading" style={styles.text}>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.text}
+          >
             {title}
           </AppText>
         ) : null}

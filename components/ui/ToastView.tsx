@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { toastStore, type Toast } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -10,6 +10,9 @@ import { createThemedStyles } from './createThemedStyles';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
+/** With less room than this for the message, at the system's font scale, the action wraps below. */
+const MIN_MESSAGE_WIDTH = 180;
+
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const dismissToast = useAppStore(toastStore, (state) => state.dismissToast);
@@ -19,7 +22,11 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
 
   return (
     <View role="alert" style={styles.toast}>
-      <AppText variant="support" color="textInverse" style={styles.message}>
+      <AppText
+        variant="support"
+        color="textInverse"
+        style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * PixelRatio.getFontScale() }]}
+      >
         {message}
       </AppText>
       {action && (
@@ -50,12 +57,12 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  // An action that leaves the message less than `flexBasis` wraps below it.
-  message: { flexGrow: 1, flexBasis: '60%', paddingHorizontal: SPACING.lg, paddingVertical: 15 },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: 15 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     justifyContent: 'center',
   },
 }));
