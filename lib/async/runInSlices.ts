@@ -9,21 +9,24 @@ export interface SliceOptions {
   signal?: AbortSignal;
 }
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /** Runs `task` without blocking the event loop. Rejects once `signal` is aborted. */
 export async function runInSlices<Result>(
   task: SlicedTask<Result>,
   { onProgress, signal }: SliceOptions = {},
 ): Promise<Result> {
-  while (true) {
-    // The first slice waits too, as the caller may have used up this frame with an earlier task.
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal?.aborted) throw new Error('The task was cancelled: signal is aborted');
+  while (!signal?.aborted) {
     const deadline = performance.now() + SLICE_DURATION_MS;
     let step = task.next();
     while (!step.done && performance.now() < deadline) step = task.next();
     if (step.done) return step.value;
     onProgress?.(step.value);
+    await yieldToEventLoop();
   }
+  throw new Error('The task was cancelled: signal is aborted');
 }
 
 /** Runs `task` at once, blocking the event loop. */

@@ -1,4 +1,4 @@
-import { runInSlices, type SliceOptions } from '@/lib/async/runInSlices';
+import { runInSlices, yieldToEventLoop, type SliceOptions } from '@/lib/async/runInSlices';
 import type { RoutingEngine } from '@/lib/routing/types';
 import { getUniqueName } from '@/lib/saved/savedName';
 
@@ -17,6 +17,8 @@ export async function importTrack(
   track: GpxTrack | null,
   options?: SliceOptions,
 ): Promise<TrackContent> {
+  // The last slice of reading `file` may have used up this frame.
+  await yieldToEventLoop();
   const name = track?.name ?? (file.fileName.replace(GPX_EXTENSION, '').trim() || file.fileName);
   return {
     ...(await runInSlices(matchTrack(engine, track?.segments ?? []), options)),

@@ -21,7 +21,7 @@ async function importFile(
   const app = await renderApp({ url: '/import-gpx', hasPass: true });
   app.services.documents.controls.setState({ nextFile: file && { name: 'walk.gpx', ...file } });
   await pressButton('Choose a file');
-  // Reading and matching each start from a timer.
+  // Matching starts from a timer.
   await advanceTime(10);
   return app;
 }
