@@ -5,14 +5,20 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import { IconButton } from '@/components/ui/IconButton';
+import type { MapViewport } from '@/lib/services/MapView';
 import { useServices } from '@/lib/services/ServicesContext';
 import { mapStore } from '@/lib/stores/mapStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { viewportStore } from '@/lib/stores/viewportStore';
 import { useTheme } from '@/lib/theme/useTheme';
 
+import { useViewport } from './useViewport';
+
 /** The height that the compass needs above the map's other buttons. */
 const MIN_FREE_HEIGHT = 380;
+
+const selectBearingDeg = ({ bearingDeg }: MapViewport): number => Math.round(bearingDeg) % 360;
+const selectIsTilted = ({ pitchDeg }: MapViewport): boolean => pitchDeg > 1;
 
 /** Points north, and turns the map north up when pressed. On a small map it shows only off north. */
 export function Compass(): ReactElement | null {
@@ -23,8 +29,8 @@ export function Compass(): ReactElement | null {
     mapStore,
     (state) => height - state.topBarHeight - state.sheetHeight >= MIN_FREE_HEIGHT,
   );
-  const bearingDeg = useAppStore(viewportStore, (state) => Math.round(state.bearingDeg) % 360);
-  const isTilted = useAppStore(viewportStore, (state) => state.pitchDeg > 1);
+  const bearingDeg = useViewport(selectBearingDeg);
+  const isTilted = useViewport(selectIsTilted);
 
   function resetOrientation(): void {
     const { center } = viewportStore.getStore(services).getState();

@@ -4,19 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { getScaleBar } from '@/lib/map/getScaleBar';
-import { useAppStore } from '@/lib/stores/useAppStore';
-import { viewportStore } from '@/lib/stores/viewportStore';
+import type { MapViewport } from '@/lib/services/MapView';
 import { SPACING } from '@/lib/theme/layout';
 
 import { MapCaption } from './MapCaption';
 import { useMapPalette } from './useMapPalette';
+import { useViewport } from './useViewport';
+
+const selectDistanceM = ({ zoom }: MapViewport): number => getScaleBar(zoom).distanceM;
+const selectWidth = ({ zoom }: MapViewport): number => Math.round(getScaleBar(zoom).width);
 
 export function ScaleBar(): ReactElement {
   const { t } = useTranslation('legend');
   const { formatMetres, formatNumber } = useFormatter();
   const { label, halo } = useMapPalette();
-  const distanceM = useAppStore(viewportStore, ({ zoom }) => getScaleBar(zoom).distanceM);
-  const width = useAppStore(viewportStore, ({ zoom }) => Math.round(getScaleBar(zoom).width));
+  const distanceM = useViewport(selectDistanceM);
+  const width = useViewport(selectWidth);
   const distance =
     distanceM < 1000 ? formatMetres(distanceM) : `${formatNumber(distanceM / 1000)}\u00A0km`;
   return (
