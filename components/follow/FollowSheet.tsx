@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 
 import { useHasPass } from '@/components/pass/useHasPass';
 import { followStore } from '@/lib/stores/followStore';
@@ -12,6 +12,8 @@ import { PausedSheet } from './PausedSheet';
 export function FollowSheet(): ReactElement | null {
   const hasPass = useHasPass();
   const current = useAppStore(followStore, (state) => state.current);
+  // The location dot moves at once, and the sheet's figures follow in slices.
+  const deferredState = useDeferredValue(current);
   const closeSheet = useAppStore(sheetStore, (state) => state.closeSheet);
 
   // A toast can open this sheet after the walk has ended.
@@ -22,5 +24,6 @@ export function FollowSheet(): ReactElement | null {
   if (!current) return null;
   if (current.progress.status === 'arrived') return <ArrivalSheet state={current} />;
   if (!hasPass) return <PausedSheet state={current} />;
-  return <GuidanceSheet key={current.session.startTimeMs} state={current} />;
+  const state = deferredState ?? current;
+  return <GuidanceSheet key={state.session.startTimeMs} state={state} />;
 }

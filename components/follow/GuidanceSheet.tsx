@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationStateMessage } from '@/components/location/LocationStateMessage';
@@ -29,7 +29,11 @@ import { useWayToRouteText } from './useWayToRouteText';
 const MAX_SUBTITLE_FONT_SCALE = 1.4;
 
 /** Minimising this sheet leaves the walk on the map, in `FollowBanner`. */
-export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
+export const GuidanceSheet = memo(function GuidanceSheet({
+  state,
+}: {
+  state: FollowState;
+}): ReactElement {
   const { t } = useTranslation('follow');
   const { session, route, progress } = state;
   const guidance = useGuidance(state);
@@ -91,4 +95,4 @@ export function GuidanceSheet({ state }: { state: FollowState }): ReactElement {
       {hasRoomForProfile && profile}
     </Sheet>
   );
-}
+});

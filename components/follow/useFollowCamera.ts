@@ -2,12 +2,11 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { FollowState } from '@/lib/follow/followState';
 import type { Guidance } from '@/lib/follow/getGuidance';
+import { useLocationStatus } from '@/components/location/useLocationStatus';
 import { getBounds } from '@/lib/geo/getBounds';
 import type { CameraTarget } from '@/lib/map/types';
 import { locateStore } from '@/lib/stores/locateStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
-
-import { useFollowPosition } from './useFollowPosition';
 
 /**
  * Makes the camera track a hiker who is on the route, and returns null then. Otherwise returns
@@ -18,7 +17,7 @@ export function useFollowCamera(
   { wayToRoute }: Guidance,
 ): CameraTarget | null {
   const locateUser = useAppStore(locateStore, (state) => state.locateUser);
-  const hasPosition = useFollowPosition() !== null;
+  const hasPosition = useLocationStatus() === 'ready';
   const isOnRoute = progress.status === 'on_route';
   const [framedWay, setFramedWay] = useState(wayToRoute);
   if ((framedWay === null) !== (wayToRoute === null)) setFramedWay(wayToRoute);

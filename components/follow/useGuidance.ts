@@ -9,9 +9,8 @@ import { useFollowPosition } from './useFollowPosition';
 
 export function useGuidance({ route, progress }: FollowState): Guidance {
   const park = usePark();
-  const fix = useFollowPosition();
   // On the route, the matched position is all that counts.
-  const position = progress.status === 'on_route' ? null : fix;
+  const position = useFollowPosition(progress.status !== 'on_route');
   return useMemo(
     () => getGuidance(getRoutingEngine(), park, { route, progress }, position),
     [park, route, progress, position],

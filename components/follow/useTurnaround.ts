@@ -15,7 +15,7 @@ export function useTurnaround(state: FollowState): Turnaround | null {
   const isFarFromPark = useIsFarFromPark();
   const plan = useAppStore(followStore, ({ returnPlan }) => (isFarFromPark ? null : returnPlan));
   const paceKmh = useAppStore(settingsStore, ({ settings }) => settings.paceKmh);
-  const fix = useFollowPosition();
+  const fix = useFollowPosition(state.progress.status === 'off_route');
   const nowMs = useNow();
   const wayToStart = useMemo(() => plan && findWayToStart(state, plan, fix), [state, plan, fix]);
   return useMemo(
