@@ -1,8 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { LIST_BATCH_PROPS } from '@/components/ui/listBatchProps';
 import { SearchButton } from '@/components/ui/SearchButton';
 import { Section } from '@/components/ui/Section';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -23,7 +24,7 @@ import { PoiCard } from './PoiCard';
 import { TrailCard } from './TrailCard';
 
 /** One screen of cards, including the section's header. */
-const BATCH_SIZE = 7;
+const INITIAL_CARD_COUNT = 7;
 /** Each card holds a thumbnail, so only two screens on either side stay mounted. */
 const WINDOW_SIZE = 5;
 
@@ -39,9 +40,11 @@ export function ExploreScreen(): ReactElement {
   const { t } = useTranslation('explore');
   const park = usePark();
   const [filter, setFilter] = useState(DEFAULT_EXPLORE_FILTER);
-  const sections = useMemo(() => getExploreSections(park, filter), [park, filter]);
+  // The chips respond at once, and the cards follow in slices.
+  const deferredFilter = useDeferredValue(filter);
+  const sections = useMemo(() => getExploreSections(park, deferredFilter), [park, deferredFilter]);
   return (
-    <TabScreen>
+    <TabScreen title={t('title')}>
       <SectionList<Trail | Poi, ExploreSection>
         sections={sections}
         renderItem={renderCard}
@@ -76,8 +79,8 @@ export function ExploreScreen(): ReactElement {
           />
         }
         stickySectionHeadersEnabled={false}
-        initialNumToRender={BATCH_SIZE}
-        maxToRenderPerBatch={BATCH_SIZE}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        {...LIST_BATCH_PROPS}
         windowSize={WINDOW_SIZE}
         contentContainerStyle={styles.content}
       />

@@ -32,7 +32,7 @@ export function GettingThereScreen(): ReactElement {
   const showPoi = ({ id }: Poi): void => showSheet({ type: 'poi', poiId: id });
 
   return (
-    <TabScreen>
+    <TabScreen title={t('title')}>
       {/* The key scrolls back to the top for a new destination. */}
       <ScrollView key={poiId} contentContainerStyle={styles.content}>
         <View style={styles.header}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { useTabBarHeight } from '@/components/shell/useTabBarHeight';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { mapStore } from '@/lib/stores/mapStore';
 import { isHikeSheet, selectTopSheet, sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
@@ -28,9 +29,17 @@ export function MapScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <MapCanvas onPress={handlePress} onLongPress={handleLongPress} />
-      {hasControls && <MapControls isHiking={sheet !== null} />}
+      {hasControls && (
+        <DeferredMount>
+          <MapControls isHiking={sheet !== null} />
+        </DeferredMount>
+      )}
       <MapTopBar sheet={sheet} />
-      {sheet && <SheetOutlet key={JSON.stringify(sheet)} sheet={sheet} />}
+      {sheet && (
+        <DeferredMount key={JSON.stringify(sheet)}>
+          <SheetOutlet sheet={sheet} />
+        </DeferredMount>
+      )}
     </View>
   );
 }

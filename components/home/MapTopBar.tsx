@@ -12,6 +12,7 @@ import { LocationBanner } from '@/components/location/LocationBanner';
 import { LocationReadout } from '@/components/location/LocationReadout';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { TrialChip } from '@/components/pass/TrialChip';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchButton } from '@/components/ui/SearchButton';
 import { mapStore } from '@/lib/stores/mapStore';
@@ -28,7 +29,11 @@ export function MapTopBar({ sheet }: { sheet: SheetRoute | null }): ReactElement
       onLayout={(event) => setTopBarHeight(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}
     >
-      {!sheet && <FullBar />}
+      {!sheet && (
+        <DeferredMount>
+          <FullBar />
+        </DeferredMount>
+      )}
       {sheet && isHikeSheet(sheet) && <HikeBar />}
     </View>
   );

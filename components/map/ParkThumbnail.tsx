@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MAP_PALETTES } from '@/lib/map/mapPalettes';
@@ -13,7 +13,9 @@ export function ParkThumbnail({
   ...content
 }: ThumbnailContent & { style?: StyleProp<ViewStyle> }): ReactElement {
   const { land } = MAP_PALETTES[useTheme().mode];
-  const [size, setSize] = useState<Size | null>(null);
+  const [latestSize, setSize] = useState<Size | null>(null);
+  // A list lays out all its thumbnails at once, and drawing them takes longer than a frame.
+  const size = useDeferredValue(latestSize);
   return (
     <View
       aria-hidden

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ImportGpxButton } from '@/components/gpx/ImportGpxButton';
+import { LIST_BATCH_PROPS } from '@/components/ui/listBatchProps';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { TabTitle } from '@/components/ui/TabTitle';
 import { SAVED_KINDS, type SavedEntry } from '@/lib/saved/savedEntries';
@@ -35,12 +36,13 @@ export function SavedScreen(): ReactElement {
   );
 
   return (
-    <TabScreen>
+    <TabScreen title={t('title')}>
       <FlatList
         data={visibleEntries}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
         initialNumToRender={INITIAL_CARD_COUNT}
+        {...LIST_BATCH_PROPS}
         windowSize={WINDOW_SIZE}
         contentContainerStyle={styles.content}
         ListEmptyComponent={SavedEmptyState}

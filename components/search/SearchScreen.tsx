@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '@/components/ui/Divider';
+import { LIST_BATCH_PROPS } from '@/components/ui/listBatchProps';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { SearchField } from '@/components/ui/SearchField';
 import { usePark } from '@/components/ui/usePark';
@@ -28,7 +29,8 @@ export function SearchScreen(): ReactElement {
   const showSheet = useShowSheet();
   const [text, setText] = useState('');
 
-  const query = text.trim();
+  // The field shows each keystroke at once, and the results follow in slices.
+  const query = useDeferredValue(text.trim());
   const records = useMemo(
     () =>
       query === ''
@@ -72,6 +74,7 @@ export function SearchScreen(): ReactElement {
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        {...LIST_BATCH_PROPS}
         windowSize={WINDOW_SIZE}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       />

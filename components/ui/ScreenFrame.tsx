@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/lib/theme/layout';
 
 import { createThemedStyles } from './createThemedStyles';
+import { DeferredMount } from './DeferredMount';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigation';
 
@@ -38,7 +39,7 @@ export function ScreenFrame({
         <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />
         <View style={styles.headerContent}>{header}</View>
       </View>
-      {children}
+      <DeferredMount>{children}</DeferredMount>
     </KeyboardAvoidingView>
   );
 }

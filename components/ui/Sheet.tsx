@@ -4,6 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import {
+  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useState,
@@ -57,7 +58,7 @@ interface SheetProps extends Omit<SheetHeaderProps, 'onClose'> {
 /** The sheet over the map, with peek, half and full stops and a docked action row. */
 export function Sheet({
   children,
-  details,
+  details: latestDetails,
   actions,
   overlay,
   cameraTarget,
@@ -72,6 +73,8 @@ export function Sheet({
   const [stopIndex, setStopIndex] = useState(HALF_INDEX);
   const [isHidden, setIsHidden] = useState(false);
   const isFocused = useIsFocused();
+  // The details are below the half stop, so their updates can follow in slices.
+  const details = useDeferredValue(latestDetails);
   const [collapseCount, setCollapseCount] = useState(0);
   const [screenHeight, handleScreenLayout] = useLayoutHeight();
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
