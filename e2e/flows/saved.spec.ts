@@ -7,6 +7,8 @@ test('a saved trail keeps its new name over a reload, and can be deleted', async
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await app.open();
   await app.openSheet({ type: 'trail', trailId: 'haukankierros' });
+  // The toast sits above the sheet, so its button moves until the sheet has risen.
+  await app.waitForMap();
   await getButton('Save Haukankierros').click();
   await getButton('Rename').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Sunday loop');
