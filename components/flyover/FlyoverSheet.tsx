@@ -63,7 +63,12 @@ export function FlyoverSheet({ trailId }: { trailId: string }): ReactElement {
             tone={displayedPoint === nextPoint ? 'neutral' : 'accent'}
             label={t(displayedPoint === nextPoint ? 'next' : 'passing')}
           />
-          <AppText variant="bodyMedium" numberOfLines={1} style={styles.pointName}>
+          <AppText
+            variant="bodyMedium"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.pointName}
+          >
             {displayedPoint?.name}
           </AppText>
         </View>
