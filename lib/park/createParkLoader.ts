@@ -43,6 +43,7 @@ export function createLazyGraph(stored: StoredPark): LazyValue<Graph> {
 /**
  * Returns a function that gives `stored` in one language, the same object on every call.
  * `graph` and each trail's `geometry` are decoded on first access and shared between languages.
+ * `trailPoints` is also built on first access, as the first map does not draw them.
  */
 export function createParkLoader(
   stored: StoredPark,
@@ -68,13 +69,21 @@ export function createParkLoader(
     }) as Trail;
   }
 
-  return (language = DEFAULT_LANGUAGE) =>
-    (parkByLanguage[language] ??= {
+  function localizePark(language: Language): ParkData {
+    let trailPoints: TrailPoint[] | undefined;
+    return {
       trails: stored.trails.map((trail) => localizeTrail(trail, language)),
-      trailPoints: stored.trails.flatMap((trail) => localizeTrailPoints(trail, language)),
+      get trailPoints() {
+        return (trailPoints ??= stored.trails.flatMap((trail) =>
+          localizeTrailPoints(trail, language),
+        ));
+      },
       pois: stored.pois.map((poi) => localizePoi(poi, language)),
       get graph() {
         return lazyGraph.getValue();
       },
-    });
+    };
+  }
+
+  return (language = DEFAULT_LANGUAGE) => (parkByLanguage[language] ??= localizePark(language));
 }

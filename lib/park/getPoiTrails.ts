@@ -1,6 +1,7 @@
+import { findTrail } from './findTrail';
 import type { ParkData, Poi, Trail } from './types';
 
-/** Returns the trails of `poi.trailIds` in the park's order, which has the marked trails first. */
-export function getPoiTrails({ trails }: Pick<ParkData, 'trails'>, { trailIds }: Poi): Trail[] {
-  return trails.filter(({ id }) => trailIds.includes(id));
+/** Returns the trails of `poi.trailIds`, which lists the marked trails first. */
+export function getPoiTrails(park: ParkData, poi: Poi): Trail[] {
+  return poi.trailIds.flatMap((trailId) => findTrail(park, trailId) ?? []);
 }
