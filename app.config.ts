@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   name: 'Kaarna',
   slug: 'kaarna',
   scheme: 'kaarna',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
