@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
@@ -12,13 +12,12 @@ import { useAppStore } from '@/lib/stores/useAppStore';
 import { viewportStore } from '@/lib/stores/viewportStore';
 import { useTheme } from '@/lib/theme/useTheme';
 
-import { useViewport } from './useViewport';
+import { useViewportValue } from './useViewportValue';
 
 /** The height that the compass needs above the map's other buttons. */
 const MIN_FREE_HEIGHT = 380;
 
 const selectBearingDeg = ({ bearingDeg }: MapViewport): number => Math.round(bearingDeg) % 360;
-const selectIsTilted = ({ pitchDeg }: MapViewport): boolean => pitchDeg > 1;
 
 /** Points north, and turns the map north up when pressed. On a small map it shows only off north. */
 export function Compass(): ReactElement | null {
@@ -29,8 +28,10 @@ export function Compass(): ReactElement | null {
     mapStore,
     (state) => height - state.topBarHeight - state.sheetHeight >= MIN_FREE_HEIGHT,
   );
-  const bearingDeg = useViewport(selectBearingDeg);
-  const isTilted = useViewport(selectIsTilted);
+  const isRotatedOrTilted = useAppStore(
+    viewportStore,
+    (viewport) => selectBearingDeg(viewport) !== 0 || viewport.pitchDeg > 1,
+  );
 
   function resetOrientation(): void {
     const { center } = viewportStore.getStore(services).getState();
@@ -40,26 +41,30 @@ export function Compass(): ReactElement | null {
       .moveCamera({ type: 'center', center, bearingDeg: 0, pitchDeg: 0 });
   }
 
-  if (!hasRoom && bearingDeg === 0 && !isTilted) return null;
+  if (!hasRoom && !isRotatedOrTilted) return null;
   return (
     <IconButton
       variant="floating"
-      icon={<Needle bearingDeg={bearingDeg} />}
+      icon={<Needle />}
       label={t('compass')}
       onPress={resetOrientation}
     />
   );
 }
 
-function Needle({ bearingDeg }: { bearingDeg: number }): ReactElement {
+function Needle(): ReactElement {
   const { colors } = useTheme();
+  const bearingDeg = useViewportValue(selectBearingDeg);
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-bearingDeg.get()}deg` }],
+  }));
   return (
-    <View style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
+    <Animated.View style={rotationStyle}>
       <Svg width={28} height={28} viewBox="-14 -14 28 28">
         <Path d="M0 -13 L5 0 H-5 Z" fill={colors.accentFill} />
         <Path d="M0 13 L5 0 H-5 Z" fill={colors.textMuted} opacity={0.55} />
         <Path d="M-2 0 a2 2 0 1 0 4 0 a2 2 0 1 0 -4 0" fill={colors.surface} />
       </Svg>
-    </View>
+    </Animated.View>
   );
 }

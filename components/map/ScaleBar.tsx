@@ -1,32 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useFormatter } from '@/lib/i18n/useFormatter';
 import { getScaleBar } from '@/lib/map/getScaleBar';
 import type { MapViewport } from '@/lib/services/MapView';
+import { useAppStore } from '@/lib/stores/useAppStore';
+import { viewportStore } from '@/lib/stores/viewportStore';
 import { SPACING } from '@/lib/theme/layout';
 
 import { MapCaption } from './MapCaption';
 import { useMapPalette } from './useMapPalette';
-import { useViewport } from './useViewport';
+import { useViewportValue } from './useViewportValue';
 
-const selectDistanceM = ({ zoom }: MapViewport): number => getScaleBar(zoom).distanceM;
 const selectWidth = ({ zoom }: MapViewport): number => Math.round(getScaleBar(zoom).width);
 
 export function ScaleBar(): ReactElement {
   const { t } = useTranslation('legend');
   const { formatMetres, formatNumber } = useFormatter();
   const { label, halo } = useMapPalette();
-  const distanceM = useViewport(selectDistanceM);
-  const width = useViewport(selectWidth);
+  const distanceM = useAppStore(viewportStore, ({ zoom }) => getScaleBar(zoom).distanceM);
+  const width = useViewportValue(selectWidth);
+  const widthStyle = useAnimatedStyle(() => ({ width: width.get() }));
   const distance =
     distanceM < 1000 ? formatMetres(distanceM) : `${formatNumber(distanceM / 1000)}\u00A0km`;
   return (
     <View style={styles.row}>
-      <View style={[styles.bar, { width, borderColor: label, backgroundColor: halo }]}>
+      <Animated.View
+        style={[styles.bar, { borderColor: label, backgroundColor: halo }, widthStyle]}
+      >
         <View style={[styles.firstHalf, { backgroundColor: label }]} />
-      </View>
+      </Animated.View>
       <MapCaption text={distance} accessibilityLabel={t('scale', { distance })} />
     </View>
   );
