@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Coordinate } from '@/lib/geo/types';
 import { useFormatter } from '@/lib/i18n/useFormatter';
@@ -24,6 +25,8 @@ const DEFAULT_HEIGHT = 124;
 /** The chart pads its plot; the bleed aligns the plot with the text around it. */
 const HORIZONTAL_BLEED = 12;
 const VERTICAL_BLEED = 8;
+/** Less than a vertical drag needs to start, so that a drifting finger keeps scrubbing. */
+const SCRUB_START_OFFSET = 5;
 
 /** The elevation chart of `path`. Dragging along it moves a marker on the map. */
 export function ElevationProfile({
@@ -55,9 +58,18 @@ export function ElevationProfile({
     return () => setCursor(null);
   }, [touchedSample, setCursor]);
 
-  function handleTouch({ nativeEvent }: GestureResponderEvent): void {
-    if (plot) setLastTouchedSample(findSampleAtX(profile, plot, nativeEvent.locationX));
-  }
+  const scrubGesture = useMemo(() => {
+    function selectSample({ x }: { x: number }): void {
+      if (plot) setLastTouchedSample(findSampleAtX(profile, plot, x));
+    }
+    return Gesture.Pan()
+      .withTestId('profile-scrub')
+      .enabled(isScrubbable)
+      .runOnJS(true)
+      .activeOffsetX([-SCRUB_START_OFFSET, SCRUB_START_OFFSET])
+      .onBegin(selectSample)
+      .onUpdate(selectSample);
+  }, [isScrubbable, profile, plot]);
 
   const summary = t('profileSummary', {
     length: formatDistance(profile.lengthM),
@@ -67,39 +79,35 @@ export function ElevationProfile({
     highest: formatMetres(profile.highestM),
   });
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => isScrubbable}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
-      onResponderTerminationRequest={() => false}
-      style={[styles.container, { height }]}
-    >
-      <View aria-hidden style={styles.chart}>
-        {width > 0 && (
-          <ProfileChart profile={profile} width={width} height={height} onPlotLayout={setPlot} />
-        )}
-        {plot && cursorSample && (
-          <ProfileCursor
-            point={getSamplePoint(profile, plot, cursorSample)}
-            plot={plot}
-            chartWidth={width}
-            label={
-              touchedSample &&
-              `${formatDistance(touchedSample.distanceM)} · ${formatMetres(touchedSample.ele)}`
-            }
-          />
-        )}
+    <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.container, { height }]}
+      >
+        <View aria-hidden>
+          {width > 0 && (
+            <ProfileChart profile={profile} width={width} height={height} onPlotLayout={setPlot} />
+          )}
+          {plot && cursorSample && (
+            <ProfileCursor
+              point={getSamplePoint(profile, plot, cursorSample)}
+              plot={plot}
+              chartWidth={width}
+              label={
+                touchedSample &&
+                `${formatDistance(touchedSample.distanceM)} · ${formatMetres(touchedSample.ele)}`
+              }
+            />
+          )}
+        </View>
       </View>
-    </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   container: { marginHorizontal: -HORIZONTAL_BLEED, marginVertical: -VERTICAL_BLEED },
-  // Otherwise `locationX` would be relative to whichever part of the chart is under the finger.
-  chart: { pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, renderApp } from '@/dev/testing/renderApp';
 import { findTrail } from '@/lib/park/findTrail';
@@ -51,9 +52,11 @@ test('dragging along the profile puts a marker on the map', async () => {
     nativeEvent: { layout: { width: 350 } },
   });
 
-  fireEvent(screen.getByLabelText(/Elevation profile/), 'responderMove', {
-    nativeEvent: { locationX: 0 },
-  });
+  await advanceTime();
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('profile-scrub'), [{ x: 200 }, { x: 100 }, { x: 0 }]),
+  );
 
   const [marker] = app.services.map.getFeatures('cursor');
   expect(marker.geometry.coordinates).toEqual([trail.geometry[0].lon, trail.geometry[0].lat]);
