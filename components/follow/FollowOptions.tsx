@@ -22,6 +22,11 @@ export function FollowOptions({ state, turnaround }: FollowOptionsProps): ReactE
   const { t } = useTranslation('follow');
   const { formatTime } = useFormatter();
   const reverseDirection = useAppStore(followStore, (store) => store.reverseDirection);
+  // `state` is deferred, and a `Switch` whose `value` lags behind a press jumps back.
+  const keepsScreenOn = useAppStore(
+    followStore,
+    ({ current }) => current?.session.keepsScreenOn ?? false,
+  );
   const setKeepsScreenOn = useAppStore(followStore, (store) => store.setKeepsScreenOn);
   return (
     <>
@@ -29,7 +34,7 @@ export function FollowOptions({ state, turnaround }: FollowOptionsProps): ReactE
         isFlush
         title={t('keepScreenOn.title')}
         subtitle={t('keepScreenOn.text')}
-        value={state.session.keepsScreenOn}
+        value={keepsScreenOn}
         onChange={setKeepsScreenOn}
       />
       {turnaround && !isTurnaroundOverdue(turnaround) && (

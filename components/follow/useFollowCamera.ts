@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { useLocationStatus } from '@/components/location/useLocationStatus';
 import type { FollowState } from '@/lib/follow/followState';
 import type { Guidance } from '@/lib/follow/getGuidance';
-import { useLocationStatus } from '@/components/location/useLocationStatus';
 import { getBounds } from '@/lib/geo/getBounds';
 import type { CameraTarget } from '@/lib/map/types';
 import { locateStore } from '@/lib/stores/locateStore';
