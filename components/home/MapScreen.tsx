@@ -12,6 +12,7 @@ import { MapControls } from './MapControls';
 import { MapTopBar } from './MapTopBar';
 import { SheetOutlet } from './SheetOutlet';
 import { useBackClosesSheet } from './useBackClosesSheet';
+import { useHikeReframing } from './useHikeReframing';
 import { useMapPressHandlers } from './useMapPressHandlers';
 
 export function MapScreen(): ReactElement {
@@ -20,6 +21,7 @@ export function MapScreen(): ReactElement {
   const tabBarHeight = useTabBarHeight();
   const { handlePress, handleLongPress } = useMapPressHandlers();
   useBackClosesSheet();
+  useHikeReframing();
 
   useEffect(() => {
     if (!sheet) setSheetHeight(tabBarHeight);

@@ -26,6 +26,7 @@ export function MapTopBar({ sheet }: { sheet: SheetRoute | null }): ReactElement
   const setTopBarHeight = useAppStore(mapStore, (state) => state.setTopBarHeight);
   return (
     <View
+      testID="map-top-bar"
       onLayout={(event) => setTopBarHeight(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}
     >

@@ -9,7 +9,8 @@ import { SAVED_PLACE_LAYER_ID } from '@/lib/map/style/buildSavedPlaceSource';
 import { PRESSABLE_TRAIL_LAYER_IDS } from '@/lib/map/style/buildTrailSources';
 import type { MapFiles } from '@/lib/services/MapAssets';
 import { useServices } from '@/lib/services/ServicesContext';
-import type { MapPressHandler } from '@/lib/stores/mapStore';
+import { mapStore, type MapPressHandler } from '@/lib/stores/mapStore';
+import { useAppStore } from '@/lib/stores/useAppStore';
 import { viewportStore } from '@/lib/stores/viewportStore';
 
 import { useCameraMove } from './useCameraMove';
@@ -39,7 +40,8 @@ export function ParkMap({
   const palette = useMapPalette();
   const [baseStyle] = useState(() => buildBaseStyle(files.glyphUrlTemplate, palette.land));
   const sources = useMapSources(files);
-  const { cameraMove, handleGestureStart } = useCameraMove();
+  const cameraMove = useCameraMove();
+  const cancelCameraRequest = useAppStore(mapStore, (state) => state.cancelCameraRequest);
   return (
     <services.MapView
       baseStyle={baseStyle}
@@ -54,7 +56,7 @@ export function ParkMap({
       onPress={(press) => onPress(resolveMapPress(press, viewport.getState().zoom))}
       onLongPress={(press) => onLongPress(resolveMapPress(press, viewport.getState().zoom))}
       onViewportChange={viewport.setState}
-      onGestureStart={handleGestureStart}
+      onGestureStart={cancelCameraRequest}
     />
   );
 }

@@ -11,14 +11,8 @@ import { mapStore } from '@/lib/stores/mapStore';
 /** A sheet reports its height a few frames after it opens; until then its target is framed again. */
 export const REFRAME_WINDOW_MS = 700;
 
-interface CameraControl {
-  cameraMove: CameraMove | null;
-  /** Ends reframing and location tracking. */
-  handleGestureStart(): void;
-}
-
 /** Turns the camera requests of `mapStore` into moves within the free part of the map. */
-export function useCameraMove(): CameraControl {
+export function useCameraMove(): CameraMove | null {
   const store = mapStore.getStore(useServices());
   const { width, height } = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
@@ -55,10 +49,5 @@ export function useCameraMove(): CameraControl {
     );
   }, [store, width, height, isMotionReduced]);
 
-  function handleGestureStart(): void {
-    latestRequest.current.reframeDeadlineMs = 0;
-    store.getState().stopTrackingLocation();
-  }
-
-  return { cameraMove, handleGestureStart };
+  return cameraMove;
 }

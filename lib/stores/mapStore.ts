@@ -9,7 +9,7 @@ interface MapState {
   overlay: MapOverlay;
   /** The marker that profile scrubbing and the flyover move. Separate, because it changes often. */
   cursor: LatLon | null;
-  /** The latest camera request. Each request is a new object. */
+  /** The latest camera request, until the hiker moves the map. Each request is a new object. */
   cameraTarget: CameraTarget | null;
   /** The height that the open sheet covers, or the tab bar when no sheet is open. */
   sheetHeight: number;
@@ -24,6 +24,10 @@ interface MapState {
   setOverlay(overlay: MapOverlay): void;
   setCursor(cursor: LatLon | null): void;
   moveCamera(target: CameraTarget): void;
+  /** Frames `cameraTarget` again, if there is one. Location tracking continues. */
+  repeatCameraRequest(): void;
+  /** Leaves the camera to the hiker: clears `cameraTarget` and ends location tracking. */
+  cancelCameraRequest(): void;
   setSheetHeight(height: number): void;
   setTopBarHeight(height: number): void;
   setAwaitingLocation(isAwaitingLocation: boolean): void;
@@ -46,6 +50,10 @@ export const mapStore = defineStore<MapState>((set) => ({
   setCursor: (cursor) => set({ cursor }),
   moveCamera: (cameraTarget) =>
     set({ cameraTarget, isTrackingLocation: false, isAwaitingLocation: false }),
+  repeatCameraRequest: () =>
+    set(({ cameraTarget }) => ({ cameraTarget: cameraTarget && { ...cameraTarget } })),
+  cancelCameraRequest: () =>
+    set({ cameraTarget: null, isTrackingLocation: false, isAwaitingLocation: false }),
   setSheetHeight: (sheetHeight) => set({ sheetHeight }),
   setTopBarHeight: (topBarHeight) => set({ topBarHeight }),
   setAwaitingLocation: (isAwaitingLocation) => set({ isAwaitingLocation }),

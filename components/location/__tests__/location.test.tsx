@@ -20,7 +20,6 @@ import { HELSINKI_CENTRE } from '@/dev/testing/hikeFixtures';
 import { advanceTime, renderApp, type App } from '@/dev/testing/renderApp';
 import { formatCoordinates } from '@/lib/geo/formatCoordinates';
 import { LOCATION_COLORS } from '@/lib/map/mapPalettes';
-import { mapStore } from '@/lib/stores/mapStore';
 
 const BATTERY_WARNING =
   /^Battery \d+% — dim screen, close other apps, download offline maps, reduce location updates$/;
@@ -48,8 +47,8 @@ describe('battery', () => {
 });
 
 describe('locate-me', () => {
-  function getCameraTarget({ services }: App) {
-    return mapStore.getStore(services).getState().cameraTarget;
+  function getLastCameraMove({ services }: App) {
+    return services.map.controls.getState().cameraMoves.at(-1);
   }
 
   it.each([true, false])(
@@ -94,7 +93,7 @@ describe('locate-me', () => {
     const { lat, lon } = app.services.location.controls.getState().position!;
     await applyChange(() => app.services.map.startGesture());
     await walkTo(app, 200);
-    expect(getCameraTarget(app)).toMatchObject({ center: { lat, lon } });
+    expect(getLastCameraMove(app)).toMatchObject({ center: { lat, lon } });
   });
 
   describe('before the first fix', () => {
@@ -112,14 +111,14 @@ describe('locate-me', () => {
 
     it('centres the camera when the fix arrives', async () => {
       await receiveFix();
-      expect(getCameraTarget(app)).toMatchObject({ center: { lat: START.lat, lon: START.lon } });
+      expect(getLastCameraMove(app)).toMatchObject({ center: { lat: START.lat, lon: START.lon } });
     });
 
     it('is cancelled by a pan', async () => {
-      const expectedTarget = getCameraTarget(app);
+      const expectedMove = getLastCameraMove(app);
       await applyChange(() => app.services.map.startGesture());
       await receiveFix();
-      expect(getCameraTarget(app)).toBe(expectedTarget);
+      expect(getLastCameraMove(app)).toBe(expectedMove);
     });
   });
 
