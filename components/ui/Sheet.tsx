@@ -17,6 +17,7 @@ import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraTarget, MapOverlay } from '@/lib/map/types';
+import { mapStore } from '@/lib/stores/mapStore';
 import { sheetStore } from '@/lib/stores/sheetStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { FLOATING_SHADOW, RADIUS, SHEET_GUTTER, SPACING } from '@/lib/theme/layout';
@@ -70,6 +71,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeSheet = useAppStore(sheetStore, (state) => state.closeSheet);
+  const topBarHeight = useAppStore(mapStore, (state) => state.topBarHeight);
   const [stopIndex, setStopIndex] = useState(HALF_INDEX);
   const [isHidden, setIsHidden] = useState(false);
   const isFocused = useIsFocused();
@@ -87,12 +89,21 @@ export function Sheet({
     () => ({
       screenHeight,
       topInset: insets.top,
+      topBarHeight,
       headerHeight,
       contentHeight,
       detailsHeight,
       dockHeight,
     }),
-    [screenHeight, insets.top, headerHeight, contentHeight, detailsHeight, dockHeight],
+    [
+      screenHeight,
+      insets.top,
+      topBarHeight,
+      headerHeight,
+      contentHeight,
+      detailsHeight,
+      dockHeight,
+    ],
   );
   const stops = useMemo(() => getSheetStops(measurements), [measurements]);
   useSheetMapEffects({

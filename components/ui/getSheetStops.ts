@@ -1,6 +1,10 @@
+import { MIN_MAP_HEIGHT } from '@/lib/map/createCameraMove';
+
 export interface SheetMeasurements {
   screenHeight: number;
   topInset: number;
+  /** The map's top bar and its banners. */
+  topBarHeight: number;
   /** The handle and the header. */
   headerHeight: number;
   contentHeight: number;
@@ -16,6 +20,8 @@ export const FULL_INDEX = 2;
 
 /** At the half stop, the sheet and its dock leave the rest of the screen to the map. */
 const HALF_SCREEN_FRACTION = 0.6;
+/** Under a tall top bar the half stop gives way to the map, but only down to this fraction. */
+const MIN_HALF_SCREEN_FRACTION = 0.5;
 /** The strip of map that stays visible above the full stop. */
 const FULL_TOP_MARGIN = 8;
 
@@ -23,13 +29,17 @@ const FULL_TOP_MARGIN = 8;
 export function getSheetStops({
   screenHeight,
   topInset,
+  topBarHeight,
   headerHeight,
   contentHeight,
   detailsHeight,
   dockHeight,
 }: SheetMeasurements): [number, number, number] {
   const fittedHeight = headerHeight + contentHeight + dockHeight;
-  const maxHalfHeight = screenHeight * HALF_SCREEN_FRACTION;
+  const maxHalfHeight = Math.max(
+    Math.min(screenHeight * HALF_SCREEN_FRACTION, screenHeight - topBarHeight - MIN_MAP_HEIGHT),
+    screenHeight * MIN_HALF_SCREEN_FRACTION,
+  );
   const maxFullHeight = screenHeight - topInset - FULL_TOP_MARGIN;
   const peek = Math.max(Math.round(headerHeight + dockHeight), 1);
   const half = Math.max(Math.round(Math.min(fittedHeight, maxHalfHeight)), peek + 1);

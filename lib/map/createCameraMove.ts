@@ -24,6 +24,8 @@ const ORNAMENT_HEIGHT = 24;
 const MAX_FRAMING_ZOOM = 16;
 /** Where the bars leave less, the framed area extends under the top bar. */
 const MIN_FREE_HEIGHT = 140;
+/** The height between the top bar and the sheet in which framed bounds stay clear of both. */
+export const MIN_MAP_HEIGHT = MIN_FREE_HEIGHT + ORNAMENT_HEIGHT;
 
 function getPadding({ size, topBarHeight, sheetHeight }: MapLayout): EdgeInsets {
   const maxPadding = Math.max(size.height - MIN_FREE_HEIGHT, 0);

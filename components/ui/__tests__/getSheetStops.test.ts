@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { MIN_MAP_HEIGHT } from '@/lib/map/createCameraMove';
+
 import {
   FULL_INDEX,
   getSheetStops,
@@ -11,6 +13,7 @@ import {
 const PHONE = {
   screenHeight: 800,
   topInset: 40,
+  topBarHeight: 48,
   headerHeight: 100,
   detailsHeight: 0,
   dockHeight: 80,
@@ -22,6 +25,15 @@ test('short content fits the half stop', () => {
 
 test('long content leaves the map visible at the half stop and clears the status bar at the full stop', () => {
   expect(getSheetStops({ ...PHONE, contentHeight: 2000 })).toEqual([180, 480, 752]);
+});
+
+test('the half stop leaves room for the map under a tall top bar', () => {
+  const halfHeight = getSheetStops({ ...PHONE, contentHeight: 2000, topBarHeight: 220 })[1];
+  expect(PHONE.screenHeight - 220 - halfHeight).toBe(MIN_MAP_HEIGHT);
+});
+
+test('the half stop keeps half of the screen under any top bar', () => {
+  expect(getSheetStops({ ...PHONE, contentHeight: 2000, topBarHeight: 500 })[1]).toBe(400);
 });
 
 test('details count in the full stop only', () => {
@@ -45,6 +57,7 @@ test('the stops always increase', () => {
   const measurements = fc.record({
     screenHeight: height,
     topInset: height,
+    topBarHeight: height,
     headerHeight: height,
     contentHeight: height,
     detailsHeight: height,
