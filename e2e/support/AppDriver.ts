@@ -19,6 +19,7 @@ const LONG_PRESS_MS = 800;
 const TRANSITION_MS = 400;
 /** Software rendering drops frames, so stillness is counted in frames, not in time. */
 const STABLE_FRAME_COUNT = 20;
+const RENDER_FRAME_COUNT = 4;
 /** The status bar and home bar of a 390 × 844 phone, and the status bar of a 320 × 568 one. */
 const LARGE_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
@@ -44,6 +45,7 @@ export class AppDriver {
     await page.clock.setSystemTime(time);
     await page.goto(path, { timeout: 240_000 });
     await page.getByRole('button').first().waitFor();
+    await this.waitForRender();
     if (isOnline) await this.setFake('network', { isOnline });
     if (hasPass) await page.evaluate(() => window.kaarna.buyPass());
   }
@@ -61,6 +63,17 @@ export class AppDriver {
       ([fakeName, fakeState]) => window.kaarna.fakes[fakeName].controls.setState(fakeState),
       [name, state] as const,
     );
+  }
+
+  /** Waits until React has no deferred render left: a background task runs only after its slices. */
+  async waitForRender() {
+    await this.page.evaluate(async (requiredFrameCount) => {
+      // Layout events of one render start the next one in a later frame.
+      for (let frameIndex = 0; frameIndex < requiredFrameCount; frameIndex++) {
+        await new Promise(requestAnimationFrame);
+        await window.scheduler.postTask(() => {}, { priority: 'background' });
+      }
+    }, RENDER_FRAME_COUNT);
   }
 
   /** Waits until the map has loaded and neither it nor a sheet has moved for several frames. */
@@ -109,9 +122,12 @@ export class AppDriver {
           element.scrollTop = 0;
       }
     });
+    await this.waitForRender();
     const isMapVisible = await this.page.locator('.maplibregl-canvas').isVisible();
     if (isMapVisible) await this.waitForMap();
     await this.page.waitForTimeout(TRANSITION_MS);
+    await this.waitForRender();
+    await this.page.waitForFunction(() => [...document.images].every((image) => image.complete));
     await this.page.screenshot({ path: `screenshots/${this.projectName}/${name}.png` });
   }
 }
