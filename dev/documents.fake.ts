@@ -8,7 +8,7 @@ export interface FakeDocumentsState {
   shouldFailSharing: boolean;
   sharedDocuments: TextDocument[];
   readCount: number;
-  releaseCount: number;
+  deletedCopyCount: number;
 }
 
 export interface FakeDocuments extends DocumentService {
@@ -21,7 +21,7 @@ export function createFakeDocuments(): FakeDocuments {
     shouldFailSharing: false,
     sharedDocuments: [],
     readCount: 0,
-    releaseCount: 0,
+    deletedCopyCount: 0,
   }));
 
   return {
@@ -40,7 +40,7 @@ export function createFakeDocuments(): FakeDocuments {
           return text;
         },
         deleteCopy: () =>
-          controls.setState(({ releaseCount }) => ({ releaseCount: releaseCount + 1 })),
+          controls.setState(({ deletedCopyCount }) => ({ deletedCopyCount: deletedCopyCount + 1 })),
       };
     },
 

@@ -6,9 +6,9 @@ import type { RecordType } from './types';
 export interface StoredValue<Value> {
   key: string;
   /** Resolves to the default value if nothing is stored or the stored value cannot be read. */
-  read(services: Services): Promise<Value>;
+  readValue(services: Services): Promise<Value>;
   /** Resolves to false on failure, which `StorageMonitor` reports to the user. */
-  write(services: Services, value: Value): Promise<boolean>;
+  writeValue(services: Services, value: Value): Promise<boolean>;
 }
 
 /** Declares a record that exists once, such as the settings. */
@@ -18,11 +18,11 @@ export function defineStoredValue<Value>({
 }: RecordType<Value> & { defaultValue: NoInfer<Value> }): StoredValue<Value> {
   return {
     key: type.key,
-    async read(services) {
+    async readValue(services) {
       const values = await storageQueueStore.getStore(services).getState().readRecords(type);
       return values.length > 0 ? values[0] : defaultValue;
     },
-    write: (services, value) =>
+    writeValue: (services, value) =>
       storageQueueStore.getStore(services).getState().writeRecord(type, value),
   };
 }

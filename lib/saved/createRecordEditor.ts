@@ -66,12 +66,12 @@ export function createRecordEditor<Value extends { name?: string }>({
     pendingDeletions.delete(id);
     editedIds.add(id);
     setRecords([...otherRecords, namedRecord]);
-    void collection.put(services, id, namedRecord);
+    void collection.writeRecord(services, id, namedRecord);
     return namedRecord;
   }
 
   async function reloadRecords(): Promise<void> {
-    const storedRecords = await collection.readAll(services);
+    const storedRecords = await collection.readRecords(services);
     const knownIds = new Set([...getRecords().map(getId), ...editedIds]);
     setRecords([
       ...storedRecords.filter((record) => !knownIds.has(getId(record))),
@@ -112,7 +112,7 @@ export function createRecordEditor<Value extends { name?: string }>({
       if (!record) return;
       const timer = setTimeout(() => {
         pendingDeletions.delete(id);
-        void collection.remove(services, id);
+        void collection.removeRecord(services, id);
       }, UNDO_TIMEOUT_MS);
       pendingDeletions.set(id, { record, cancel: () => clearTimeout(timer) });
       editedIds.add(id);

@@ -17,14 +17,14 @@ export const destinationStore = defineStore<DestinationState>((set, _get, servic
   function updateDestination(destination: Destination | null): void {
     set({ destination, areDirectionsVisible: false });
     const setAt = new Date().toISOString();
-    void storedDestination.write(services, destination && { ...destination, setAt });
+    void storedDestination.writeValue(services, destination && { ...destination, setAt });
   }
 
   return {
     destination: null,
     areDirectionsVisible: false,
     async hydrateStore() {
-      const record = await storedDestination.read(services);
+      const record = await storedDestination.readValue(services);
       if (record === null) return;
       const { setAt, ...destination } = record;
       if (Date.now() - Date.parse(setAt) > MAX_DESTINATION_AGE_MS) return updateDestination(null);

@@ -28,11 +28,11 @@ export const entitlementStore = defineStore<EntitlementState>((set, get, service
   let hydration: Promise<void> | undefined;
 
   async function loadEntitlement(): Promise<void> {
-    const stored = await storedEntitlement.read(services);
+    const stored = await storedEntitlement.readValue(services);
     // Checked before it is published, so that an expired trial never unlocks a frame.
     const entitlement = reduceEntitlement(stored, { type: 'clock_checked' }, Date.now());
     set({ entitlement });
-    if (entitlement !== stored) void storedEntitlement.write(services, entitlement);
+    if (entitlement !== stored) void storedEntitlement.writeValue(services, entitlement);
   }
 
   /** Resolves to false when the changed entitlement could not be stored. */
@@ -40,7 +40,7 @@ export const entitlementStore = defineStore<EntitlementState>((set, get, service
     const entitlement = reduceEntitlement(get().entitlement, event, Date.now());
     if (entitlement === get().entitlement) return true;
     set({ entitlement });
-    return storedEntitlement.write(services, entitlement);
+    return storedEntitlement.writeValue(services, entitlement);
   }
 
   async function dispatchEvent(event: EntitlementEvent): Promise<boolean> {

@@ -37,8 +37,8 @@ interface FollowStoreState {
 
 async function readStoredState(services: Services): Promise<FollowState | null> {
   const [session, stored] = await Promise.all([
-    storedFollowSession.read(services),
-    storedFollowProgress.read(services),
+    storedFollowSession.readValue(services),
+    storedFollowProgress.readValue(services),
   ]);
   if (!session) return null;
   const isSameSession = stored?.sessionStartTimeMs === session.startTimeMs;
@@ -53,9 +53,9 @@ export const followStore = defineStore<FollowStoreState>((set, get, services) =>
     if (current === previous) return;
     set({ current });
     if (current?.session !== previous?.session) {
-      void storedFollowSession.write(services, current?.session ?? null);
+      void storedFollowSession.writeValue(services, current?.session ?? null);
     }
-    void storedFollowProgress.write(
+    void storedFollowProgress.writeValue(
       services,
       current && { sessionStartTimeMs: current.session.startTimeMs, progress: current.progress },
     );

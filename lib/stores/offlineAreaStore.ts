@@ -39,12 +39,12 @@ export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, service
 
   function putArea(area: OfflineArea): void {
     set({ areas: { ...get().areas, [area.id]: area } });
-    void storedOfflineAreas.put(services, area.id, area);
+    void storedOfflineAreas.writeRecord(services, area.id, area);
   }
 
   function removeArea(id: TileProviderId): void {
     set({ areas: { ...get().areas, [id]: undefined } });
-    void storedOfflineAreas.remove(services, id);
+    void storedOfflineAreas.removeRecord(services, id);
   }
 
   /** A partial pack that survives a failed deletion is deleted again before the next download. */
@@ -67,7 +67,7 @@ export const offlineAreaStore = defineStore<OfflineAreaState>((set, get, service
   }
 
   async function loadAreas(): Promise<void> {
-    const areas = await storedOfflineAreas.readAll(services);
+    const areas = await storedOfflineAreas.readRecords(services);
     set({ areas: Object.fromEntries(areas.map((area) => [area.id, area])), isHydrated: true });
 
     for (const area of areas.filter(({ status }) => status === 'downloading')) {

@@ -15,7 +15,7 @@ export const settingsStore = defineStore<SettingsState>((set, get, services) => 
   const changesSinceLaunch: Partial<Settings> = {};
 
   async function loadSettings(): Promise<void> {
-    const stored = await storedSettings.read(services);
+    const stored = await storedSettings.readValue(services);
     set({ settings: { ...stored, ...changesSinceLaunch } });
   }
 
@@ -26,7 +26,7 @@ export const settingsStore = defineStore<SettingsState>((set, get, services) => 
       Object.assign(changesSinceLaunch, changes);
       set({ settings: { ...get().settings, ...changes } });
       await get().hydrateStore();
-      await storedSettings.write(services, get().settings);
+      await storedSettings.writeValue(services, get().settings);
     },
   };
 });

@@ -21,14 +21,14 @@ export const shareLogStore = defineStore<ShareLogState>((set, get, services) => 
   function setEntries(allEntries: ShareLogEntry[]): void {
     const entries = allEntries.slice(0, MAX_SHARE_LOG_LENGTH);
     set({ entries });
-    void storedShareLog.write(services, entries);
+    void storedShareLog.writeValue(services, entries);
   }
 
   return {
     entries: [],
 
     async hydrateStore() {
-      set({ entries: await storedShareLog.read(services) });
+      set({ entries: await storedShareLog.readValue(services) });
     },
 
     async sharePosition(id, { lat, lon }, content) {

@@ -115,7 +115,7 @@ describe('import', () => {
   ])('names the cause "%s" and deletes its copy of the file', async (message, file) => {
     const app = await importFile(file);
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(app.services.documents.controls.getState().releaseCount).toBe(1);
+    expect(app.services.documents.controls.getState().deletedCopyCount).toBe(1);
   });
 
   test('closing the picker changes nothing', async () => {

@@ -50,7 +50,7 @@ it('keeps the figures and line of a card in Measure, and after saving and a rest
 
   await pressFirstControl('button', 'Save measurement');
   const restartedApp = await app.restart();
-  const [{ id }] = await storedMeasurements.readAll(restartedApp.services);
+  const [{ id }] = await storedMeasurements.readRecords(restartedApp.services);
   await restartedApp.openSheet({ type: 'savedMeasurement', savedMeasurementId: id });
   await pressFirstControl('button', 'Open in Measure');
   expect(getFigureLabels()).toEqual(expectedFigures);
@@ -62,7 +62,7 @@ describe('the name of a saved marked loop', () => {
 
   async function saveMeasurement(): Promise<string> {
     await pressFirstControl('button', 'Save measurement');
-    const [{ name }] = await storedMeasurements.readAll(app.services);
+    const [{ name }] = await storedMeasurements.readRecords(app.services);
     return name;
   }
 

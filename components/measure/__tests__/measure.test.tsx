@@ -159,7 +159,7 @@ describe('waypoint picker', () => {
   it('completes a measurement from lists, without a map gesture', async () => {
     const services = createFakeServices();
     const savedPlace = createSavedPlace(0, { ...END, name: 'Blueberry slope' });
-    await storedPlaces.put(services, savedPlace.id, savedPlace);
+    await storedPlaces.writeRecord(services, savedPlace.id, savedPlace);
     await openMeasure(services);
 
     await pressLastButton(/Choose the start/);

@@ -25,7 +25,7 @@ it('has the same waypoints and figures after a restart', async () => {
   await pressLastButton('Save measurement');
 
   const restartedApp = await app.restart();
-  const [{ id }] = await storedMeasurements.readAll(restartedApp.services);
+  const [{ id }] = await storedMeasurements.readRecords(restartedApp.services);
   await restartedApp.openSheet({ type: 'savedMeasurement', savedMeasurementId: id });
   expect(getFigureLabels()).toEqual(expected.figures);
   await pressLastButton('Open in Measure');
@@ -40,7 +40,7 @@ it('opens unchanged when the record has only a start and an end', async () => {
     end: END,
     waypoints: undefined,
   };
-  await storedMeasurements.put(services, measurement.id, measurement);
+  await storedMeasurements.writeRecord(services, measurement.id, measurement);
   const app = await renderApp({ services, hasPass: true });
   await app.openSheet({ type: 'savedMeasurement', savedMeasurementId: measurement.id });
 
@@ -53,7 +53,7 @@ it('opens unchanged when the record has only a start and an end', async () => {
 it('shows its saved figures without the pass', async () => {
   const services = createFakeServices();
   const measurement = createSavedMeasurement(0);
-  await storedMeasurements.put(services, measurement.id, measurement);
+  await storedMeasurements.writeRecord(services, measurement.id, measurement);
   const app = await renderApp({ services });
   await app.openSheet({ type: 'savedMeasurement', savedMeasurementId: measurement.id });
 

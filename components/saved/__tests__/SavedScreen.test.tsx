@@ -31,7 +31,7 @@ async function saveName(name: string): Promise<void> {
 async function createServicesWithPlaces(placeCount: number): Promise<FakeServices> {
   const services = createFakeServices();
   for (let index = 1; index <= placeCount; index++) {
-    await storedPlaces.put(services, `place-${index}`, createSavedPlace(index));
+    await storedPlaces.writeRecord(services, `place-${index}`, createSavedPlace(index));
   }
   return { ...services };
 }
@@ -76,7 +76,7 @@ describe('the list', () => {
   it('shows the original name of a renamed POI in a newly selected language', async () => {
     const services = createFakeServices();
     const place = createSavedPlace(1, { poiId: 'haukkalampi-parking' });
-    await storedPlaces.put(services, place.id, place);
+    await storedPlaces.writeRecord(services, place.id, place);
     const app = await renderApp({ url: '/saved', services });
     await act(() =>
       settingsStore.getStore(app.services).getState().updateSettings({ language: 'fi' }),
@@ -87,7 +87,7 @@ describe('the list', () => {
 
   it('shows a measurement with its saved figures without the pass', async () => {
     const services = createFakeServices();
-    await storedMeasurements.put(services, 'measurement-1', createSavedMeasurement(1));
+    await storedMeasurements.writeRecord(services, 'measurement-1', createSavedMeasurement(1));
     await renderApp({ url: '/saved', services });
     expect(screen.getByText('3.1 km · 50 min')).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('the list', () => {
   it('shows a measurement that has only a start and an end', async () => {
     const services = createFakeServices();
     const measurement = { ...createSavedMeasurement(1), waypoints: undefined };
-    await storedMeasurements.put(services, measurement.id, measurement);
+    await storedMeasurements.writeRecord(services, measurement.id, measurement);
     await renderApp({ url: '/saved', services });
     expect(screen.getByText('Measurement 1')).toBeOnTheScreen();
   });
@@ -117,7 +117,7 @@ describe('the list', () => {
 
   it('keeps a trail that the park data no longer has', async () => {
     const services = createFakeServices();
-    await storedTrails.put(services, 'removed', {
+    await storedTrails.writeRecord(services, 'removed', {
       trailId: 'removed',
       savedAt: new Date().toISOString(),
     });
@@ -127,7 +127,7 @@ describe('the list', () => {
 
   it('filters by kind', async () => {
     const services = await createServicesWithPlaces(1);
-    await storedMeasurements.put(services, 'measurement-2', createSavedMeasurement(2));
+    await storedMeasurements.writeRecord(services, 'measurement-2', createSavedMeasurement(2));
     await renderApp({ url: '/saved', services });
     fireEvent.press(screen.getByRole('radio', { name: 'Measurements' }));
     expect(screen.getByText('Measurement 2')).toBeOnTheScreen();

@@ -34,7 +34,7 @@ it('stores a weight typed as "72,5" in Finnish as 72.5 kg', async () => {
   await pressButton('Tallenna');
 
   expect(screen.getByText('72,5 kg')).toBeOnTheScreen();
-  expect((await storedSettings.read(services)).weightKg).toBe(72.5);
+  expect((await storedSettings.readValue(services)).weightKg).toBe(72.5);
 });
 
 it('keeps the old weight when the new one is out of range', async () => {
@@ -42,7 +42,7 @@ it('keeps the old weight when the new one is out of range', async () => {
   await enterWeight('725');
 
   expect(screen.getByText('Enter a value from 20 to 250 kg. It is still 70 kg.')).toBeOnTheScreen();
-  expect((await storedSettings.read(services)).weightKg).toBe(70);
+  expect((await storedSettings.readValue(services)).weightKg).toBe(70);
 });
 
 it('doubles the calories of an open trail when the weight doubles', async () => {

@@ -44,12 +44,12 @@ function getFixtureRecords(typeKey: string): unknown[] {
     .map(([, envelope]) => envelope.data);
 }
 
-it.each(VALUES)('opens the value $key of format 1', async ({ key, read }) => {
-  expect([await read(services)]).toMatchObject(getFixtureRecords(key));
+it.each(VALUES)('opens the value $key of format 1', async ({ key, readValue }) => {
+  expect([await readValue(services)]).toMatchObject(getFixtureRecords(key));
 });
 
-it.each(COLLECTIONS)('opens the collection $key of format 1', async ({ key, readAll }) => {
-  expect(await readAll(services)).toMatchObject(getFixtureRecords(key));
+it.each(COLLECTIONS)('opens the collection $key of format 1', async ({ key, readRecords }) => {
+  expect(await readRecords(services)).toMatchObject(getFixtureRecords(key));
 });
 
 it('checks every record type of the fixture', () => {
@@ -58,13 +58,13 @@ it('checks every record type of the fixture', () => {
 });
 
 it('decodes a stored path to the coordinates that it was saved with', async () => {
-  const [track] = await storedImportedTracks.readAll(services);
+  const [track] = await storedImportedTracks.readRecords(services);
   const [path] = decodeTrackGeometry(track.segments).segments;
   expect(path).toHaveLength(10);
   expect(path[9]).toEqual({ lat: 60.309255, lon: 24.518759, ele: 62 });
 });
 
 it('finds the saved trails in the park data', async () => {
-  const savedIds = (await storedTrails.readAll(services)).map(({ trailId }) => trailId);
+  const savedIds = (await storedTrails.readRecords(services)).map(({ trailId }) => trailId);
   expect(loadParkData().trails.map(({ id }) => id)).toEqual(expect.arrayContaining(savedIds));
 });

@@ -27,45 +27,45 @@ function getQueueState() {
 
 describe('reading and writing', () => {
   it('returns the default value when nothing is stored', async () => {
-    expect(await storedCount.read(services)).toBe(0);
+    expect(await storedCount.readValue(services)).toBe(0);
   });
 
   it('stores a value with its format version', async () => {
-    await storedCount.write(services, 7);
+    await storedCount.writeValue(services, 7);
     expect(services.storage.items.get('kaarna/count')).toBe('{"version":1,"data":7}');
   });
 
   it('keeps the later of two writes when the earlier one is slower', async () => {
     services.storage.controls.setState({ delayMs: 500 });
-    void storedCount.write(services, 1);
+    void storedCount.writeValue(services, 1);
     await jest.advanceTimersByTimeAsync(600);
     services.storage.controls.setState({ delayMs: 0 });
-    void storedCount.write(services, 2);
+    void storedCount.writeValue(services, 2);
     await jest.runAllTimersAsync();
 
-    expect(await storedCount.read(restartServices())).toBe(2);
+    expect(await storedCount.readValue(restartServices())).toBe(2);
   });
 
   it('reads a collection that spans several batches', async () => {
     const notes = Array.from({ length: 250 }, (_, index) => `note ${index}`);
-    await Promise.all(notes.map((note) => storedNotes.put(services, note, note)));
-    expect(await storedNotes.readAll(restartServices())).toEqual(notes);
+    await Promise.all(notes.map((note) => storedNotes.writeRecord(services, note, note)));
+    expect(await storedNotes.readRecords(restartServices())).toEqual(notes);
   });
 
   it('does not read a collection whose key starts with the same letters', async () => {
-    await defineStoredCollection({ key: 'notesArchive', schema: z.string() }).put(
+    await defineStoredCollection({ key: 'notesArchive', schema: z.string() }).writeRecord(
       services,
       'a',
       'x',
     );
-    expect(await storedNotes.readAll(services)).toEqual([]);
+    expect(await storedNotes.readRecords(services)).toEqual([]);
   });
 
   it.each([
-    ['fails its schema', () => storedCount.write(services, NaN)],
+    ['fails its schema', () => storedCount.writeValue(services, NaN)],
     [
       'exceeds the size limit in bytes',
-      () => storedNotes.put(services, 'a', 'ä'.repeat(MAX_RECORD_BYTES / 2)),
+      () => storedNotes.writeRecord(services, 'a', 'ä'.repeat(MAX_RECORD_BYTES / 2)),
     ],
   ])('refuses a record that %s', async (_description, writeRecord) => {
     expect(await writeRecord()).toBe(false);
@@ -78,41 +78,41 @@ describe.each(['{"version":1,"da', '{"version":1,"data":{}}', 'null', '{"data":1
   'the unreadable value %s',
   (rawValue) => {
     it('does not affect the other records', async () => {
-      await storedNotes.put(services, 'a', 'readable');
+      await storedNotes.writeRecord(services, 'a', 'readable');
       services.storage.items.set('kaarna/notes/b', rawValue);
 
-      expect(await storedNotes.readAll(services)).toEqual(['readable']);
+      expect(await storedNotes.readRecords(services)).toEqual(['readable']);
       expect(getQueueState().readProblems.notes).toBe('unreadable');
       expect(services.storage.items.get('kaarna/notes/b')).toBe(rawValue);
     });
 
     it('is backed up before its key is reused', async () => {
       services.storage.items.set('kaarna/count', rawValue);
-      await storedCount.read(services);
-      await storedCount.write(services, 3);
+      await storedCount.readValue(services);
+      await storedCount.writeValue(services, 3);
 
       expect(services.storage.items.get(`kaarna-unreadable/${Date.now()}/kaarna/count`)).toBe(
         rawValue,
       );
-      expect(await storedCount.read(restartServices())).toBe(3);
+      expect(await storedCount.readValue(restartServices())).toBe(3);
     });
   },
 );
 
 describe('a row that the storage cannot read', () => {
   beforeEach(async () => {
-    for (const id of ['a', 'b', 'c']) await storedNotes.put(restartServices(), id, id);
+    for (const id of ['a', 'b', 'c']) await storedNotes.writeRecord(restartServices(), id, id);
     services.storage.controls.setState({ damagedKeys: ['kaarna/notes/b'] });
   });
 
   it('does not affect the other records of its batch', async () => {
-    expect(await storedNotes.readAll(services)).toEqual(['a', 'c']);
+    expect(await storedNotes.readRecords(services)).toEqual(['a', 'c']);
     expect(getQueueState().readProblems.notes).toBe('read_failed');
   });
 
   it('is not replaced', async () => {
-    await storedNotes.readAll(services);
-    expect(await storedNotes.put(services, 'b', 'replacement')).toBe(false);
+    await storedNotes.readRecords(services);
+    expect(await storedNotes.writeRecord(services, 'b', 'replacement')).toBe(false);
     expect(services.storage.items.get('kaarna/notes/b')).toBe('{"version":1,"data":"b"}');
   });
 });
@@ -123,34 +123,34 @@ describe('a record of a newer version', () => {
   beforeEach(() => services.storage.items.set('kaarna/notes/a', rawValue));
 
   it('is not loaded', async () => {
-    expect(await storedNotes.readAll(services)).toEqual([]);
+    expect(await storedNotes.readRecords(services)).toEqual([]);
     expect(getQueueState().readProblems.notes).toBe('newer_version');
   });
 
   it('is neither replaced nor removed', async () => {
-    expect(await storedNotes.put(services, 'a', 'replacement')).toBe(false);
-    expect(await storedNotes.remove(services, 'a')).toBe(false);
+    expect(await storedNotes.writeRecord(services, 'a', 'replacement')).toBe(false);
+    expect(await storedNotes.removeRecord(services, 'a')).toBe(false);
     expect(services.storage.items.get('kaarna/notes/a')).toBe(rawValue);
   });
 });
 
 describe('after a failed read', () => {
   beforeEach(async () => {
-    await storedCount.write(restartServices(), 7);
+    await storedCount.writeValue(restartServices(), 7);
     services.storage.controls.setState({ isReadFailing: true });
-    await storedCount.read(services);
-    await storedNotes.readAll(services);
+    await storedCount.readValue(services);
+    await storedNotes.readRecords(services);
     services.storage.controls.setState({ isReadFailing: false });
   });
 
   it('refuses to replace the value that was not loaded', async () => {
-    expect(await storedCount.write(services, 1)).toBe(false);
-    expect(await storedCount.read(restartServices())).toBe(7);
+    expect(await storedCount.writeValue(services, 1)).toBe(false);
+    expect(await storedCount.readValue(restartServices())).toBe(7);
   });
 
   it('reports a retried write that is refused', async () => {
     services.storage.controls.setState({ isReadFailing: true });
-    await storedCount.write(services, 1);
+    await storedCount.writeValue(services, 1);
     services.storage.controls.setState({ isReadFailing: false });
 
     expect(await getQueueState().retryFailedWrites()).toBe('read_failed');
@@ -158,19 +158,19 @@ describe('after a failed read', () => {
   });
 
   it('stores a new record', async () => {
-    expect(await storedNotes.put(services, 'a', 'new')).toBe(true);
+    expect(await storedNotes.writeRecord(services, 'a', 'new')).toBe(true);
   });
 
   it('replaces the value once a read has succeeded', async () => {
-    await storedCount.read(services);
-    expect(await storedCount.write(services, 8)).toBe(true);
+    await storedCount.readValue(services);
+    expect(await storedCount.writeValue(services, 8)).toBe(true);
   });
 });
 
 describe('after a failed write', () => {
   beforeEach(async () => {
     services.storage.controls.setState({ isWriteFailing: true });
-    await storedNotes.put(services, 'a', 'first');
+    await storedNotes.writeRecord(services, 'a', 'first');
     services.storage.controls.setState({ isWriteFailing: false });
   });
 
@@ -183,12 +183,12 @@ describe('after a failed write', () => {
 
   it('stores the record on retry', async () => {
     expect(await getQueueState().retryFailedWrites()).toBeNull();
-    expect(await storedNotes.readAll(restartServices())).toEqual(['first']);
+    expect(await storedNotes.readRecords(restartServices())).toEqual(['first']);
   });
 
   it('does not retry over a later write', async () => {
-    void storedNotes.put(services, 'a', 'second');
+    void storedNotes.writeRecord(services, 'a', 'second');
     await getQueueState().retryFailedWrites();
-    expect(await storedNotes.readAll(restartServices())).toEqual(['second']);
+    expect(await storedNotes.readRecords(restartServices())).toEqual(['second']);
   });
 });

@@ -55,7 +55,11 @@ describe('editing', () => {
   });
 
   it('applies an edit made before loading on top of the stored records', async () => {
-    await storedPlaces.put({ ...services }, 'place-1', createSavedPlace(1, { name: 'Camp' }));
+    await storedPlaces.writeRecord(
+      { ...services },
+      'place-1',
+      createSavedPlace(1, { name: 'Camp' }),
+    );
     services.storage.controls.setState({ delayMs: 200 });
     void editor.addRecord(createSavedPlace(2, { name: 'Camp' }));
     await jest.runAllTimersAsync();
@@ -119,7 +123,7 @@ describe('a saved trail', () => {
 
   it('keeps its stored name when it is saved again during a read failure', async () => {
     const storedTrail = { trailId: 'korpinkierros', name: 'Autumn loop', savedAt };
-    await storedTrails.put({ ...services }, storedTrail.trailId, storedTrail);
+    await storedTrails.writeRecord({ ...services }, storedTrail.trailId, storedTrail);
     const { trailEditor } = savedStore.getStore(services).getState();
     services.storage.controls.setState({ isReadFailing: true });
     await trailEditor.addRecord({ trailId: 'korpinkierros', savedAt });
@@ -128,7 +132,7 @@ describe('a saved trail', () => {
     await trailEditor.reloadRecords();
     await storageQueueStore.getStore(services).getState().retryFailedWrites();
 
-    expect(await storedTrails.readAll({ ...services })).toEqual([storedTrail]);
+    expect(await storedTrails.readRecords({ ...services })).toEqual([storedTrail]);
   });
 });
 

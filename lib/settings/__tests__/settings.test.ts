@@ -58,10 +58,10 @@ describe('parseNumberInput', () => {
 describe('settingsStore', () => {
   it('merges an edit made before loading into the stored settings', async () => {
     const services = createFakeServices();
-    await storedSettings.write({ ...services }, { ...DEFAULT_SETTINGS, weightKg: 90 });
+    await storedSettings.writeValue({ ...services }, { ...DEFAULT_SETTINGS, weightKg: 90 });
     await settingsStore.getStore(services).getState().updateSettings({ paceKmh: 3.5 });
 
-    expect(await storedSettings.read({ ...services })).toMatchObject({
+    expect(await storedSettings.readValue({ ...services })).toMatchObject({
       weightKg: 90,
       paceKmh: 3.5,
     });

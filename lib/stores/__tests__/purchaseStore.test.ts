@@ -24,7 +24,7 @@ test('a purchase is stored before it is acknowledged', async () => {
   const { services, getPurchase } = setUpStores();
   const storedStates: string[] = [];
   services.billing.finishPurchase = async () => {
-    storedStates.push((await storedEntitlement.read({ ...services })).state);
+    storedStates.push((await storedEntitlement.readValue({ ...services })).state);
   };
   await getPurchase().buyPass();
   await jest.advanceTimersByTimeAsync(0);
