@@ -70,7 +70,11 @@ export class AppDriver {
     await this.page.evaluate(async (requiredFrameCount) => {
       // Layout events of one render start the next one in a later frame.
       for (let frameIndex = 0; frameIndex < requiredFrameCount; frameIndex++) {
-        await new Promise(requestAnimationFrame);
+        // The test clock fakes requestAnimationFrame, but a new observer reports in a real frame.
+        const observer = await new Promise<ResizeObserver>((resolve) =>
+          new ResizeObserver((_entries, source) => resolve(source)).observe(document.body),
+        );
+        observer.disconnect();
         await window.scheduler.postTask(() => {}, { priority: 'background' });
       }
     }, RENDER_FRAME_COUNT);
