@@ -26,21 +26,15 @@ const POINT_ICONS: Record<TrailPoint['type'], IconName> = {
   crossing: 'material:sign-direction',
 };
 
-interface TrailPointListProps {
-  trail: Trail;
-  /** Defaults to every point. */
-  maxCount?: number;
-}
-
 /** A trail's intermediate points with their distance from the start. */
-export function TrailPointList({ trail, maxCount }: TrailPointListProps): ReactElement {
+export function TrailPointList({ trail }: { trail: Trail }): ReactElement {
   const { t } = useTranslation('trails');
   const styles = useStyles();
   const { colors } = useTheme();
   const { formatKilometres } = useFormatter();
   const park = usePark();
   const pushSheet = useAppStore(sheetStore, (state) => state.pushSheet);
-  const points = getTrailPoints(park, trail).slice(0, maxCount);
+  const points = getTrailPoints(park, trail);
   return (
     <Section title={t('alongTheWay')}>
       <View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlyoverTrailButton } from '@/components/flyover/FlyoverTrailButton';
@@ -28,9 +28,6 @@ import { TrailStats } from './TrailStats';
 import { useMovingMinutes } from './useMovingMinutes';
 import { useTrail } from './useTrail';
 
-/** Enough rows to fill the sheet's half stop on a tall phone. */
-const FIRST_FRAME_POINT_COUNT = 4;
-
 export function TrailSheet({ trailId }: { trailId: string }): ReactElement {
   const { t } = useTranslation('trails');
   const trail = useTrail(trailId);
@@ -43,8 +40,6 @@ export function TrailSheet({ trailId }: { trailId: string }): ReactElement {
     (): CameraTarget => ({ type: 'bounds', bounds: getBounds(trail.geometry) }),
     [trail.geometry],
   );
-  // What lies below the half stop renders after the first frame, in interruptible slices.
-  const isComplete = useDeferredValue(true, false);
 
   const isMarked = isMarkedTrail(trail);
   const { lat, lon } = trail.geometry[0];
@@ -94,21 +89,17 @@ export function TrailSheet({ trailId }: { trailId: string }): ReactElement {
         />
       )}
       {hasPass && tools}
-      <TrailPointList trail={trail} maxCount={isComplete ? undefined : FIRST_FRAME_POINT_COUNT} />
-      {isComplete && (
-        <>
-          {hasPass ? <LatestStartNote movingMinutes={movingMinutes} /> : tools}
-          <TrailAccess trail={trail} />
-          {trail.links.length > 0 && (
-            <Section title={t('links')}>
-              <ListCard>
-                {trail.links.map((link) => (
-                  <LinkRow key={link.url} link={link} />
-                ))}
-              </ListCard>
-            </Section>
-          )}
-        </>
+      <TrailPointList trail={trail} />
+      {hasPass ? <LatestStartNote movingMinutes={movingMinutes} /> : tools}
+      <TrailAccess trail={trail} />
+      {trail.links.length > 0 && (
+        <Section title={t('links')}>
+          <ListCard>
+            {trail.links.map((link) => (
+              <LinkRow key={link.url} link={link} />
+            ))}
+          </ListCard>
+        </Section>
       )}
     </Sheet>
   );
