@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { sheetLayoutStore } from '@/lib/stores/sheetLayoutStore';
 import { toastStore } from '@/lib/stores/toastStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
 import { SPACING } from '@/lib/theme/layout';
 import { getToastOffset } from '@/lib/toasts/getToastOffset';
-import { sheetLayoutStore } from '@/lib/toasts/sheetLayoutStore';
 
 import { ToastView } from './ToastView';
 import { useLayoutHeight } from './useLayoutHeight';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
+import { sheetLayoutStore, type SheetLayout } from '@/lib/stores/sheetLayoutStore';
 import { useAppStore } from '@/lib/stores/useAppStore';
-import { sheetLayoutStore, type SheetLayout } from '@/lib/toasts/sheetLayoutStore';
 
 /** Keeps the toasts clear of the calling sheet while `isVisible`. */
 export function useReportSheetLayout(

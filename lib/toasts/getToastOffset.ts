@@ -1,7 +1,6 @@
 import type { EdgeInsets } from '@/lib/map/types';
+import type { SheetLayout } from '@/lib/stores/sheetLayoutStore';
 import { SPACING } from '@/lib/theme/layout';
-
-import type { SheetLayout } from './sheetLayoutStore';
 
 interface ToastMeasurements {
   screenHeight: number;

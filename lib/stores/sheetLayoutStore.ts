@@ -1,4 +1,4 @@
-import { defineStore } from '@/lib/stores/defineStore';
+import { defineStore } from './defineStore';
 
 export interface SheetLayout {
   /** The height at the current stop, dock included. */
